@@ -1,0 +1,8 @@
+import type { LocalNotification } from './notificationDisplay';
+
+export interface PushGateway {
+  /** Resolves with the token that identifies this installation to the server. */
+  register(): Promise<string>;
+  /** Returns the unsubscribe function. */
+  onNotification(handler: (notification: LocalNotification) => void): () => void;
+}
