@@ -8,9 +8,7 @@ export interface PickedFile {
 }
 
 export type PickResult =
-  | { status: 'picked'; files: PickedFile[] }
-  | { status: 'cancelled' }
-  | { status: 'denied' };
+  { status: 'picked'; files: PickedFile[] } | { status: 'cancelled' } | { status: 'denied' };
 
 /**
  * Images arrive as JPEG, PNG or HEIC; other image types are converted to JPEG. The caller
@@ -22,7 +20,10 @@ export interface AttachmentPicker {
   pickPhotos(options: { selectionLimit: number }): Promise<PickResult>;
   /** Without `mimeTypes`, every file can be selected. */
   pickDocuments(options?: { mimeTypes?: string[] }): Promise<PickResult>;
-  /** Returns a multipart body whose `file` field holds the picked file. */
+  /**
+   * Returns a multipart body with the fields `file` and `fileName`. React Native percent-encodes
+   * the name in the header of the `file` part, so only `fileName` carries it unchanged.
+   */
   createUploadBody(file: PickedFile): Promise<FormData>;
   openSettings(): Promise<void>;
 }

@@ -8,7 +8,7 @@ export interface NotificationChannel {
 }
 
 export interface LocalNotification {
-  /** Displaying an id again replaces that notification without a second alert. */
+  /** Displaying an id again replaces that notification. */
   id: string;
   /** Notifications of one conversation are grouped. */
   conversationId: string | null;
@@ -30,7 +30,8 @@ export interface NotificationDisplay {
   openSettings(): Promise<void>;
   /** Creates the channels, or renames them after a change of language. */
   createChannels(channels: NotificationChannel[]): Promise<void>;
-  displayNotification(notification: LocalNotification): Promise<void>;
+  /** `accentColor` tints the icon on Android. */
+  displayNotification(notification: LocalNotification, accentColor: string): Promise<void>;
   cancelConversationNotifications(conversationId: string): Promise<void>;
   cancelAllNotifications(): Promise<void>;
   /** Sets the iOS icon badge. Android launchers count the displayed notifications instead. */

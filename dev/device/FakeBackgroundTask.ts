@@ -1,0 +1,26 @@
+import type { BackgroundTask } from '@/device/backgroundTask';
+
+export class FakeBackgroundTask implements BackgroundTask {
+  isRegistered = false;
+
+  private handler: (() => Promise<void>) | null = null;
+
+  defineTask = (handler: () => Promise<void>) => {
+    this.handler = handler;
+  };
+
+  registerTask = async () => {
+    this.isRegistered = true;
+  };
+
+  unregisterTask = async () => {
+    this.isRegistered = false;
+  };
+
+  /** Runs the handler as the operating system would: only while the task is registered. */
+  async runTask(): Promise<void> {
+    if (this.isRegistered) {
+      await this.handler?.();
+    }
+  }
+}

@@ -1,0 +1,9 @@
+import type { FileCache } from '@/device/fileCache';
+
+export class FakeFileCache implements FileCache {
+  clearCount = 0;
+
+  clearFiles = async () => {
+    this.clearCount += 1;
+  };
+}

@@ -1,0 +1,18 @@
+import type { FileOpener } from '@/device/fileOpener';
+import type { RemoteFile } from '@/device/remoteFile';
+
+import { verifyDownload } from './verifyDownload';
+
+export class FakeFileOpener implements FileOpener {
+  readonly openedFiles: RemoteFile[] = [];
+  /** While set, `openFile` rejects with it. */
+  downloadError: Error | null = null;
+
+  openFile = async (file: RemoteFile) => {
+    if (this.downloadError) {
+      throw this.downloadError;
+    }
+    await verifyDownload(file);
+    this.openedFiles.push(file);
+  };
+}

@@ -1,0 +1,9 @@
+import type { LinkSharer } from '@/device/linkSharer';
+
+export class FakeLinkSharer implements LinkSharer {
+  readonly sharedLinks: string[] = [];
+
+  shareLink = async (url: string) => {
+    this.sharedLinks.push(url);
+  };
+}
