@@ -1,0 +1,22 @@
+import { createThemedStyles } from '@/design/createThemedStyles';
+
+export const useStyles = createThemedStyles(({ spacing }) => ({
+  container: {
+    flexGrow: 1,
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: spacing.xl,
+    paddingHorizontal: spacing.xxl,
+    paddingVertical: spacing.xxxl,
+  },
+  texts: { width: '100%', maxWidth: 320, gap: spacing.sm },
+  actions: {
+    alignSelf: 'stretch',
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    justifyContent: 'center',
+    gap: spacing.sm,
+    paddingTop: spacing.xs,
+  },
+  button: { maxWidth: '100%' },
+}));

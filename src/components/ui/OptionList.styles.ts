@@ -1,0 +1,14 @@
+import { createThemedStyles } from '@/design/createThemedStyles';
+
+export const useStyles = createThemedStyles(({ spacing, sizes }) => ({
+  row: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.md,
+    minHeight: sizes.control,
+    paddingHorizontal: spacing.xl,
+    paddingVertical: spacing.sm,
+  },
+  labels: { flex: 1 },
+  emptyMessage: { padding: spacing.xxxl },
+}));
