@@ -1,0 +1,88 @@
+"""Who sees a conversation and its messages."""
+
+from uuid import UUID
+
+from sqlalchemy import and_, bindparam, case, exists, select
+from sqlalchemy.orm import Session
+
+from crewline.authorization.actor import ACTORS_STATEMENT, Actor
+from crewline.authorization.projects import IS_ACTIVE_MEMBER, IS_STAFF, match_project_member
+from crewline.authorization.tasks import TASK_ACCESS
+from crewline.core.errors import NotFoundError
+from crewline.models.conversation import Conversation, ConversationKind, ConversationMember
+from crewline.models.message import Message
+from crewline.models.task import Task
+from crewline.models.workspace import Membership
+
+IS_CONVERSATION_MEMBER = (
+    exists()
+    .where(
+        ConversationMember.conversation_id == Conversation.id,
+        ConversationMember.user_id == Membership.user_id,
+    )
+    .correlate_except(ConversationMember)
+)
+
+CONVERSATION_ACCESS = and_(
+    Membership.workspace_id == Conversation.workspace_id,
+    IS_ACTIVE_MEMBER,
+    case(
+        (
+            Conversation.kind == ConversationKind.TASK,
+            exists().where(Task.id == Conversation.task_id, TASK_ACCESS).correlate_except(Task),
+        ),
+        (
+            Conversation.kind == ConversationKind.PROJECT,
+            and_(IS_STAFF, match_project_member(Conversation.project_id)),
+        ),
+        else_=IS_CONVERSATION_MEMBER,
+    ),
+)
+
+VISIBLE_CONVERSATION_STATEMENT = (
+    select(Conversation)
+    .join(Membership, CONVERSATION_ACCESS)
+    .where(
+        Membership.user_id == bindparam("user_id"), Conversation.id == bindparam("conversation_id")
+    )
+)
+LOCKED_CONVERSATION_STATEMENT = VISIBLE_CONVERSATION_STATEMENT.with_for_update(
+    of=Conversation, key_share=True
+)
+CONVERSATION_VIEWERS_STATEMENT = (
+    ACTORS_STATEMENT.add_columns(IS_CONVERSATION_MEMBER)
+    .join(Conversation, CONVERSATION_ACCESS)
+    .where(Conversation.id == bindparam("conversation_id"))
+)
+VISIBLE_MESSAGE_STATEMENT = (
+    select(Message, Conversation)
+    .select_from(Message)
+    .join(Conversation, Conversation.id == Message.conversation_id)
+    .join(Membership, CONVERSATION_ACCESS)
+    .where(Membership.user_id == bindparam("user_id"), Message.id == bindparam("message_id"))
+)
+
+
+def load_conversation(
+    session: Session, actor: Actor, conversation_id: UUID, *, lock: bool = False
+) -> Conversation:
+    statement = LOCKED_CONVERSATION_STATEMENT if lock else VISIBLE_CONVERSATION_STATEMENT
+    parameters = {"user_id": actor.user_id, "conversation_id": conversation_id}
+    conversation = session.scalar(statement, parameters)
+    if conversation is None:
+        raise NotFoundError("Conversation")
+    return conversation
+
+
+def load_message(session: Session, actor: Actor, message_id: UUID) -> tuple[Message, Conversation]:
+    parameters = {"user_id": actor.user_id, "message_id": message_id}
+    row = session.execute(VISIBLE_MESSAGE_STATEMENT, parameters).one_or_none()
+    if row is None:
+        raise NotFoundError("Message")
+    return row.Message, row.Conversation
+
+
+def list_conversation_viewers(session: Session, conversation_id: UUID) -> dict[Actor, bool]:
+    """Map each viewer to whether they are a member; a task thread also has other viewers."""
+    rows = session.execute(CONVERSATION_VIEWERS_STATEMENT, {"conversation_id": conversation_id})
+    return {Actor(*actor_values): is_member for *actor_values, is_member in rows}
