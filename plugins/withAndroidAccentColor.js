@@ -1,0 +1,43 @@
+const {
+  AndroidConfig,
+  withAndroidColors,
+  withAndroidColorsNight,
+  withAndroidStyles,
+  withPlugins,
+} = require('expo/config-plugins');
+
+const COLOR_NAME = 'colorAccent';
+
+function createColorAction(value) {
+  return (config) => {
+    config.modResults = AndroidConfig.Colors.assignColorValue(config.modResults, {
+      name: COLOR_NAME,
+      value,
+    });
+    return config;
+  };
+}
+
+function addAccentToTheme(config) {
+  config.modResults = AndroidConfig.Styles.assignStylesValue(config.modResults, {
+    add: true,
+    parent: AndroidConfig.Styles.getAppThemeGroup(),
+    name: COLOR_NAME,
+    value: `@color/${COLOR_NAME}`,
+  });
+  return config;
+}
+
+/**
+ * Sets the accent of Android's date and time dialogs and text handles. The plugin that
+ * datetimepicker ships would force the light dialog theme in dark mode.
+ *
+ * @type {import('expo/config-plugins').ConfigPlugin<{ light: string, dark: string }>}
+ */
+module.exports = function withAndroidAccentColor(config, { light, dark }) {
+  return withPlugins(config, [
+    [withAndroidColors, createColorAction(light)],
+    [withAndroidColorsNight, createColorAction(dark)],
+    [withAndroidStyles, addAccentToTheme],
+  ]);
+};
