@@ -30,7 +30,7 @@ export class FakeAttachmentPicker implements AttachmentPicker {
     this.results[source] = result;
   }
 
-  takePhoto = () => this.getResult('camera');
+  takePhoto = (): Promise<PickResult> => this.getResult('camera');
 
   pickPhotos = async ({ selectionLimit }: { selectionLimit: number }): Promise<PickResult> => {
     const result = await this.getResult('photoLibrary');
@@ -39,11 +39,11 @@ export class FakeAttachmentPicker implements AttachmentPicker {
       : result;
   };
 
-  pickDocuments = () => this.getResult('documents');
+  pickDocuments = (): Promise<PickResult> => this.getResult('documents');
 
   createUploadBody = Platform.OS === 'web' ? createBrowserUploadBody : createUploadBody;
 
-  openSettings = async () => {
+  openSettings = async (): Promise<void> => {
     this.openSettingsCount += 1;
   };
 

@@ -5,15 +5,15 @@ export class FakeBackgroundTask implements BackgroundTask {
 
   private handler: (() => Promise<void>) | null = null;
 
-  defineTask = (handler: () => Promise<void>) => {
+  defineTask = (handler: () => Promise<void>): void => {
     this.handler = handler;
   };
 
-  registerTask = async () => {
+  registerTask = async (): Promise<void> => {
     this.isRegistered = true;
   };
 
-  unregisterTask = async () => {
+  unregisterTask = async (): Promise<void> => {
     this.isRegistered = false;
   };
 

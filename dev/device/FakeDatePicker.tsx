@@ -8,7 +8,7 @@ import {
   startOfISOWeek,
   startOfMonth,
 } from 'date-fns';
-import { useState } from 'react';
+import { useState, type ReactElement } from 'react';
 import { StyleSheet, Text, View } from 'react-native';
 
 import type { DatePickerProps } from '@/device/dateTimePicker';
@@ -19,7 +19,12 @@ import { FakePickerOption } from './FakePickerOption';
 const DAYS_PER_WEEK = 7;
 
 /** A month grid. Each day is a button labelled with its `YYYY-MM-DD` date, in every locale. */
-export function FakeDatePicker({ value, locale, appearance, onChange }: DatePickerProps) {
+export function FakeDatePicker({
+  value,
+  locale,
+  appearance,
+  onChange,
+}: DatePickerProps): ReactElement {
   const [month, setMonth] = useState(() => (value ? parseCalendarDate(value) : new Date()));
   const days = eachDayOfInterval({
     start: startOfISOWeek(startOfMonth(month)),

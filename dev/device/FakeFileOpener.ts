@@ -8,7 +8,7 @@ export class FakeFileOpener implements FileOpener {
   /** While set, `openFile` rejects with it. */
   downloadError: Error | null = null;
 
-  openFile = async (file: RemoteFile) => {
+  openFile = async (file: RemoteFile): Promise<void> => {
     if (this.downloadError) {
       throw this.downloadError;
     }

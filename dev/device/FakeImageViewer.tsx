@@ -1,5 +1,5 @@
 import { Image } from 'expo-image';
-import { useState } from 'react';
+import { useState, type ReactElement } from 'react';
 import { Modal, Pressable, StyleSheet, View } from 'react-native';
 
 import type { ImageViewerProps } from '@/device/imageViewer';
@@ -12,7 +12,7 @@ export function FakeImageViewer({
   onClose,
   renderHeader,
   renderFooter,
-}: ImageViewerProps) {
+}: ImageViewerProps): ReactElement {
   const [imageIndex, setImageIndex] = useState(initialIndex);
 
   return (

@@ -17,46 +17,47 @@ export class FakeNotificationDisplay implements NotificationDisplay {
 
   private readonly tapRelay = new NotificationTapRelay();
 
-  getPermission = async () => this.permission;
+  getPermission = async (): Promise<NotificationPermission> => this.permission;
 
-  requestPermission = async () => {
+  requestPermission = async (): Promise<NotificationPermission> => {
     if (this.permission === 'undetermined') {
       this.permission = this.promptAnswer;
     }
     return this.permission;
   };
 
-  openSettings = async () => {
+  openSettings = async (): Promise<void> => {
     this.openSettingsCount += 1;
   };
 
-  createChannels = async (channels: NotificationChannel[]) => {
+  createChannels = async (channels: NotificationChannel[]): Promise<void> => {
     this.channels = channels;
   };
 
-  displayNotification = async (notification: LocalNotification) => {
+  displayNotification = async (notification: LocalNotification): Promise<void> => {
     if (this.permission === 'granted') {
       this.removeNotifications(({ id }) => id === notification.id);
       this.displayedNotifications.push(notification);
     }
   };
 
-  cancelConversationNotifications = async (conversationId: string) => {
+  cancelConversationNotifications = async (conversationId: string): Promise<void> => {
     this.removeNotifications((notification) => notification.conversationId === conversationId);
   };
 
-  cancelAllNotifications = async () => {
+  cancelAllNotifications = async (): Promise<void> => {
     this.displayedNotifications = [];
   };
 
-  setBadgeCount = async (count: number) => {
+  setBadgeCount = async (count: number): Promise<void> => {
     this.badgeCount = count;
   };
 
   // Taps come from tapNotification, so there is no system event to subscribe to.
-  registerTapHandlers = () => {};
+  registerTapHandlers = (): void => {};
 
-  onNotificationTap = (handler: (url: string) => void) => this.tapRelay.addHandler(handler);
+  onNotificationTap = (handler: (url: string) => void): (() => void) =>
+    this.tapRelay.addHandler(handler);
 
   /** A tap before the app subscribes behaves like a cold start. */
   tapNotification(notificationId: string): void {

@@ -1,3 +1,4 @@
+import type { ReactElement } from 'react';
 import { Pressable, StyleSheet, Text } from 'react-native';
 
 import type { PickerAppearance } from '@/device/dateTimePicker';
@@ -18,7 +19,7 @@ export function FakePickerOption({
   isSelected = false,
   isAccented = false,
   onPress,
-}: FakePickerOptionProps) {
+}: FakePickerOptionProps): ReactElement {
   const unselectedColor = isAccented ? appearance.accentColor : appearance.textColor;
 
   return (

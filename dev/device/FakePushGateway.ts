@@ -8,9 +8,9 @@ export class FakePushGateway implements PushGateway {
 
   private readonly handlers = new Set<NotificationHandler>();
 
-  register = async () => this.token;
+  register = async (): Promise<string> => this.token;
 
-  onNotification = (handler: NotificationHandler) => {
+  onNotification = (handler: NotificationHandler): (() => void) => {
     this.handlers.add(handler);
     return () => void this.handlers.delete(handler);
   };

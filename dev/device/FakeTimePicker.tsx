@@ -1,3 +1,4 @@
+import type { ReactElement } from 'react';
 import { StyleSheet, Text, View } from 'react-native';
 
 import type { TimePickerProps } from '@/device/dateTimePicker';
@@ -8,7 +9,7 @@ const HOURS = Array.from({ length: 24 }, (_, hour) => String(hour).padStart(2, '
 const MINUTES = ['00', '10', '20', '30', '40', '50'];
 
 /** A grid of buttons labelled `Hour 07` and `Minute 30`, in every locale. */
-export function FakeTimePicker({ value, appearance, onChange }: TimePickerProps) {
+export function FakeTimePicker({ value, appearance, onChange }: TimePickerProps): ReactElement {
   const [selectedHour, selectedMinute] = value.split(':');
 
   return (

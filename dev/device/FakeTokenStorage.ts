@@ -5,7 +5,7 @@ import type { TokenStorage } from '@/device/tokenStorage';
 const TOKEN_KEY = 'fake.sessionToken';
 
 export class FakeTokenStorage implements TokenStorage {
-  readToken = () => AsyncStorage.getItem(TOKEN_KEY);
-  writeToken = (token: string) => AsyncStorage.setItem(TOKEN_KEY, token);
-  deleteToken = () => AsyncStorage.removeItem(TOKEN_KEY);
+  readToken = (): Promise<string | null> => AsyncStorage.getItem(TOKEN_KEY);
+  writeToken = (token: string): Promise<void> => AsyncStorage.setItem(TOKEN_KEY, token);
+  deleteToken = (): Promise<void> => AsyncStorage.removeItem(TOKEN_KEY);
 }

@@ -1,4 +1,4 @@
-import { createContext, use } from 'react';
+import { createContext, use, type ReactElement } from 'react';
 import { Platform, type ImageURISource } from 'react-native';
 import ImageViewing from 'react-native-image-viewing';
 
@@ -34,7 +34,7 @@ export function NativeImageViewer({
   onClose,
   renderHeader,
   renderFooter,
-}: ImageViewerProps) {
+}: ImageViewerProps): ReactElement {
   return (
     <SlotsContext value={{ renderHeader, renderFooter }}>
       <ImageViewing

@@ -35,7 +35,7 @@ function usePickerDialog({ mode, value, onSelect, onDismiss }: DialogOptions) {
   }, [mode]);
 }
 
-function DatePickerDialog({ value, onChange, onDismiss }: DatePickerProps) {
+function DatePickerDialog({ value, onChange, onDismiss }: DatePickerProps): null {
   usePickerDialog({
     mode: 'date',
     value: value === null ? new Date() : parseCalendarDate(value),
@@ -45,7 +45,7 @@ function DatePickerDialog({ value, onChange, onDismiss }: DatePickerProps) {
   return null;
 }
 
-function TimePickerDialog({ value, onChange, onDismiss }: TimePickerProps) {
+function TimePickerDialog({ value, onChange, onDismiss }: TimePickerProps): null {
   usePickerDialog({
     mode: 'time',
     value: parseTimeOfDay(value),

@@ -7,7 +7,7 @@ export const DOWNLOAD_DIRECTORY_NAME = 'Downloads';
 
 // Path separators, control characters, and the characters that java.net.URI rejects and
 // expo-file-system does not percent-encode.
-const RESERVED_CHARACTERS = /[/\\:*?"<>|^[\]\p{Cc}]/gu;
+const RESERVED_CHARACTERS = /[/\\:*?"<>|^[\]\u0000-\u001f]/g;
 const MAX_FILE_NAME_BYTES = 255;
 
 function countBytes(text: string): number {

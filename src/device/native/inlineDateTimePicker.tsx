@@ -1,4 +1,5 @@
 import SystemPicker from '@react-native-community/datetimepicker';
+import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
 import type { DatePickerProps, DateTimePicker, TimePickerProps } from '../dateTimePicker';
@@ -9,7 +10,7 @@ import {
   parseTimeOfDay,
 } from '../pickerValues';
 
-function InlineDatePicker({ value, locale, appearance, onChange }: DatePickerProps) {
+function InlineDatePicker({ value, locale, appearance, onChange }: DatePickerProps): ReactElement {
   return (
     <SystemPicker
       mode="date"
@@ -24,7 +25,7 @@ function InlineDatePicker({ value, locale, appearance, onChange }: DatePickerPro
   );
 }
 
-function InlineTimePicker({ value, locale, appearance, onChange }: TimePickerProps) {
+function InlineTimePicker({ value, locale, appearance, onChange }: TimePickerProps): ReactElement {
   return (
     <SystemPicker
       mode="time"
