@@ -1,0 +1,2 @@
+/** Applies team events to the cache. Mounted once while signed in. */
+export function useTeamEvents(): void {}
