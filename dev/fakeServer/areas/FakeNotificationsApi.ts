@@ -1,0 +1,5 @@
+import type { FakeServer } from '../FakeServer';
+
+export class FakeNotificationsApi {
+  constructor(private readonly server: FakeServer) {}
+}

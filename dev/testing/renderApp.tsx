@@ -1,0 +1,109 @@
+import NetInfo, { type NetInfoState } from '@react-native-community/netinfo';
+import { CommonActions } from '@react-navigation/native';
+import { act, render, screen, userEvent, waitFor } from '@testing-library/react-native';
+import { Linking } from 'react-native';
+
+import type { Role } from '@/api/types';
+import { App } from '@/app/App';
+import { navigationRef } from '@/navigation/navigationRef';
+import type { RootStackParams } from '@/navigation/routes';
+import { writeStoredSession } from '@/services/sessionStorage';
+
+import { createFakeDeviceAdapters, type FakeDeviceAdapters } from '../device/fakeDeviceAdapters';
+import { FAKE_TOKEN } from '../fakeServer/areas/FakeAccountsApi';
+import { FAKE_SERVER_URL, FakeServer } from '../fakeServer/FakeServer';
+
+type Route = {
+  [Name in keyof RootStackParams]: { name: Name; params?: RootStackParams[Name] };
+}[keyof RootStackParams];
+
+interface RenderAppOptions {
+  /** A server whose rows the test has arranged. */
+  server?: FakeServer;
+  /** The user's role on the default server. */
+  role?: Role | null;
+  deviceAdapters?: FakeDeviceAdapters;
+  isSignedIn?: boolean;
+  defaultServerUrl?: string;
+  /** The deep link that launches the app. */
+  initialUrl?: string;
+  /** A screen to open after the launch. */
+  route?: Route;
+}
+
+interface RenderedApp {
+  server: FakeServer;
+  deviceAdapters: FakeDeviceAdapters;
+  user: ReturnType<typeof userEvent.setup>;
+  /** Switches the device's network, and with it the server, off or on. */
+  setDeviceOnline(isOnline: boolean): Promise<void>;
+  /** Launches the app again with the same storage and network state. */
+  restartApp(): Promise<void>;
+}
+
+export function getCurrentRoute(): { name: string; params?: object } | undefined {
+  const route = navigationRef.getCurrentRoute();
+  return route && { name: route.name, params: route.params };
+}
+
+export async function navigateTo({ name, params }: Route): Promise<void> {
+  await act(async () => navigationRef.dispatch(CommonActions.navigate(name, params)));
+}
+
+/** Renders the whole app against the in-memory server, signed in unless told otherwise. */
+export async function renderApp({
+  role,
+  server = new FakeServer({ role }),
+  deviceAdapters = createFakeDeviceAdapters(),
+  isSignedIn = true,
+  defaultServerUrl = FAKE_SERVER_URL,
+  initialUrl,
+  route,
+}: RenderAppOptions = {}): Promise<RenderedApp> {
+  const networkListeners = new Set<(state: NetInfoState) => void>();
+  let networkState = { isConnected: true } as NetInfoState;
+  jest.mocked(NetInfo.addEventListener).mockImplementation((listener) => {
+    networkListeners.add(listener);
+    listener(networkState);
+    return () => networkListeners.delete(listener);
+  });
+
+  async function launchApp(url: string | null): Promise<void> {
+    jest.mocked(Linking.getInitialURL).mockResolvedValue(url);
+    render(
+      <App
+        deviceAdapters={deviceAdapters}
+        defaultServerUrl={defaultServerUrl}
+        httpAdapter={server.http.adapter}
+        createSocketTransport={server.socket.createTransport}
+      />,
+    );
+    await waitFor(() => expect(navigationRef.isReady()).toBe(true), { interval: 10 });
+  }
+
+  if (isSignedIn) {
+    const session = { serverUrl: FAKE_SERVER_URL, token: FAKE_TOKEN, user: server.accounts.user };
+    await writeStoredSession(deviceAdapters.tokenStorage, session);
+  }
+  await launchApp(initialUrl ?? null);
+  if (route) {
+    await navigateTo(route);
+  }
+
+  return {
+    server,
+    deviceAdapters,
+    user: userEvent.setup(),
+    async setDeviceOnline(isOnline) {
+      networkState = { isConnected: isOnline } as NetInfoState;
+      await act(async () => {
+        server.setReachable(isOnline);
+        networkListeners.forEach((listener) => listener(networkState));
+      });
+    },
+    async restartApp() {
+      screen.unmount();
+      await launchApp(null);
+    },
+  };
+}
