@@ -1,10 +1,10 @@
 import { type ReactNode, useId } from 'react';
 import { View } from 'react-native';
-import Svg, { Circle, Defs, LinearGradient, Path, Rect, Stop } from 'react-native-svg';
+import Svg, { Circle, Defs, G, LinearGradient, Path, Rect, Stop } from 'react-native-svg';
 
 import { logoColors } from '@/design/colors';
 
-/** Three people whose shoulders are one line. The geometry matches `assets/logo.svg`. */
+/** A speech bubble in the shape of a C. The geometry matches `assets/logo.svg`. */
 export function Logo({ size = 88 }: { size?: number }): ReactNode {
   const gradientId = useId();
 
@@ -18,17 +18,18 @@ export function Logo({ size = 88 }: { size?: number }): ReactNode {
           </LinearGradient>
         </Defs>
         <Rect fill={`url(#${gradientId})`} height={96} rx={26} width={96} />
-        <Path
-          d="M17 68v-4a9.5 9.5 0 0 1 19 0v4v-10a12 12 0 0 1 24 0v10v-4a9.5 9.5 0 0 1 19 0v4"
-          fill="none"
-          stroke={logoColors.mark}
-          strokeLinecap="round"
-          strokeLinejoin="round"
-          strokeWidth={6}
-        />
-        <Circle cx={26} cy={42} fill={logoColors.mark} r={6} />
-        <Circle cx={48} cy={31.5} fill={logoColors.mark} r={7.5} />
-        <Circle cx={70} cy={42} fill={logoColors.mark} r={6} />
+        <G fill="none" stroke={logoColors.mark} strokeLinecap="round" strokeLinejoin="round">
+          <Path
+            d="M66 29.5A26 26 0 0 0 24.5 60L21 74L35 70.5A26 26 0 0 0 66 66.5"
+            strokeWidth={7}
+          />
+          <Path d="M41 48H73" strokeWidth={3.5} />
+        </G>
+        <G fill={logoColors.mark}>
+          <Circle cx={41} cy={48} r={5.5} />
+          <Circle cx={57} cy={48} r={5.5} />
+          <Circle cx={73} cy={48} r={5.5} />
+        </G>
       </Svg>
     </View>
   );

@@ -14,6 +14,9 @@ const ANIMATION_CONFIG = { duration: ANIMATION_DURATION_MS, easing: Easing.out(E
 /** Distance that a finger travels before the sheet follows it, so taps and scrolling come first. */
 const DRAG_THRESHOLD = 16;
 
+/** Time for the owner's response to `onClose` to arrive as a new `isOpen`. */
+const REOPEN_DELAY_MS = 100;
+
 interface SheetLayerProps extends SheetProps {
   isTopmost: boolean;
   onClosed: () => void;
@@ -57,9 +60,11 @@ export function SheetLayer({
 
   // The owner may keep `isOpen` true after a drag, for example to ask about unsaved text.
   useEffect(() => {
-    if (isOpen && dragDismissalCount > 0) {
-      sheetRef.current?.expand();
+    if (!isOpen || dragDismissalCount === 0) {
+      return;
     }
+    const timer = setTimeout(() => sheetRef.current?.expand(), REOPEN_DELAY_MS);
+    return () => clearTimeout(timer);
   }, [isOpen, dragDismissalCount]);
 
   function handleDragDismissal() {
@@ -83,6 +88,7 @@ export function SheetLayer({
         enablePanDownToClose
         handleComponent={null}
         onClose={handleDragDismissal}
+        overDragResistanceFactor={0}
         ref={sheetRef}
         style={styles.sheet}
       >

@@ -5,7 +5,7 @@ export const useStyles = createThemedStyles(({ colors, spacing, radius, sizes })
   item: {
     flexGrow: 1,
     flexShrink: 1,
-    minWidth: '17%',
+    minWidth: '14%',
     minHeight: sizes.tabBar,
     alignItems: 'center',
     justifyContent: 'center',
@@ -22,6 +22,6 @@ export const useStyles = createThemedStyles(({ colors, spacing, radius, sizes })
     borderBottomRightRadius: radius.sm,
     backgroundColor: colors.fill.accent,
   },
-  badge: { position: 'absolute', top: -5, start: 14, width: 48, alignItems: 'flex-start' },
+  badge: { position: 'absolute', top: -5, start: 17, width: 48, alignItems: 'flex-start' },
   label: { fontSize: 11 },
 }));
