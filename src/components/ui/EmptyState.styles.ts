@@ -18,5 +18,5 @@ export const useStyles = createThemedStyles(({ spacing }) => ({
     gap: spacing.sm,
     paddingTop: spacing.xs,
   },
-  button: { maxWidth: '100%' },
+  button: { minWidth: 120, maxWidth: '100%' },
 }));

@@ -47,12 +47,7 @@ export function FormRow({
         <View style={styles.value}>
           {children ||
             (!!valueText && (
-              <AppText
-                align="right"
-                color={value ? 'primary' : 'muted'}
-                numberOfLines={2}
-                style={styles.label}
-              >
+              <AppText color={value ? 'primary' : 'muted'} numberOfLines={2} style={styles.label}>
                 {valueText}
               </AppText>
             ))}
