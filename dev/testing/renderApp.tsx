@@ -1,10 +1,11 @@
 import NetInfo, { type NetInfoState } from '@react-native-community/netinfo';
 import { CommonActions } from '@react-navigation/native';
-import { act, render, screen, userEvent, waitFor } from '@testing-library/react-native';
+import { act, renderAsync, screen, userEvent, waitFor } from '@testing-library/react-native';
+import type { ReactElement } from 'react';
 import { Linking } from 'react-native';
 
 import type { Role } from '@/api/types';
-import { App } from '@/app/App';
+import { App, type AppProps } from '@/app/App';
 import { navigationRef } from '@/navigation/navigationRef';
 import type { RootStackParams } from '@/navigation/routes';
 import { writeStoredSession } from '@/services/sessionStorage';
@@ -12,6 +13,7 @@ import { writeStoredSession } from '@/services/sessionStorage';
 import { createFakeDeviceAdapters, type FakeDeviceAdapters } from '../device/fakeDeviceAdapters';
 import { FAKE_TOKEN } from '../fakeServer/areas/FakeAccountsApi';
 import { FAKE_SERVER_URL, FakeServer } from '../fakeServer/FakeServer';
+import { ComponentHost } from './ComponentHost';
 
 type Route = {
   [Name in keyof RootStackParams]: { name: Name; params?: RootStackParams[Name] };
@@ -50,16 +52,18 @@ export async function navigateTo({ name, params }: Route): Promise<void> {
   await act(async () => navigationRef.dispatch(CommonActions.navigate(name, params)));
 }
 
-/** Renders the whole app against the in-memory server, signed in unless told otherwise. */
-export async function renderApp({
-  role,
-  server = new FakeServer({ role }),
-  deviceAdapters = createFakeDeviceAdapters(),
-  isSignedIn = true,
-  defaultServerUrl = FAKE_SERVER_URL,
-  initialUrl,
-  route,
-}: RenderAppOptions = {}): Promise<RenderedApp> {
+async function renderRoot(
+  createRoot: (props: Required<AppProps>) => ReactElement,
+  {
+    role,
+    server = new FakeServer({ role }),
+    deviceAdapters = createFakeDeviceAdapters(),
+    isSignedIn = true,
+    defaultServerUrl = FAKE_SERVER_URL,
+    initialUrl,
+    route,
+  }: RenderAppOptions,
+): Promise<RenderedApp> {
   const networkListeners = new Set<(state: NetInfoState) => void>();
   let networkState = { isConnected: true } as NetInfoState;
   jest.mocked(NetInfo.addEventListener).mockImplementation((listener) => {
@@ -70,13 +74,13 @@ export async function renderApp({
 
   async function launchApp(url: string | null): Promise<void> {
     jest.mocked(Linking.getInitialURL).mockResolvedValue(url);
-    render(
-      <App
-        deviceAdapters={deviceAdapters}
-        defaultServerUrl={defaultServerUrl}
-        httpAdapter={server.http.adapter}
-        createSocketTransport={server.socket.createTransport}
-      />,
+    await renderAsync(
+      createRoot({
+        deviceAdapters,
+        defaultServerUrl,
+        httpAdapter: server.http.adapter,
+        createSocketTransport: server.socket.createTransport,
+      }),
     );
     await waitFor(() => expect(navigationRef.isReady()).toBe(true), { interval: 10 });
   }
@@ -102,8 +106,21 @@ export async function renderApp({
       });
     },
     async restartApp() {
-      screen.unmount();
+      await screen.unmountAsync();
       await launchApp(null);
     },
   };
+}
+
+/** Renders the whole app against the in-memory server, signed in unless told otherwise. */
+export function renderApp(options: RenderAppOptions = {}): Promise<RenderedApp> {
+  return renderRoot((props) => <App {...props} />, options);
+}
+
+/** Renders `element` as a signed-in screen, with the app's providers but none of its screens. */
+export function renderComponent(
+  element: ReactElement,
+  options: Pick<RenderAppOptions, 'server' | 'role' | 'deviceAdapters'> = {},
+): Promise<RenderedApp> {
+  return renderRoot((props) => <ComponentHost {...props}>{element}</ComponentHost>, options);
 }

@@ -30,7 +30,9 @@ export interface SessionState {
 
 export interface SessionManagerOptions {
   deviceAdapters: DeviceAdapters;
+  /** Used until the user chooses a server. May be empty. */
   defaultServerUrl: string;
+  /** Defaults to the network. */
   httpAdapter?: AxiosAdapter;
 }
 

@@ -32,7 +32,6 @@ function ServerAddressForm({ serverUrl, onSave }: ServerAddressFormProps): React
     <View style={styles.form}>
       <TextField
         label={t('server.title')}
-        isLabelHidden
         hint={t('server.hint')}
         error={errorCode && t(`errors.${errorCode}`)}
         value={text}
@@ -60,7 +59,7 @@ export function ServerAddressSheet({
 }: ServerAddressSheetProps): ReactNode {
   const { t } = useTranslation('auth');
   return (
-    <Sheet isOpen={isOpen} onClose={onClose} title={t('server.title')}>
+    <Sheet isOpen={isOpen} onClose={onClose} title={t('server.changeLabel')}>
       <ServerAddressForm {...formProps} />
     </Sheet>
   );
