@@ -51,9 +51,8 @@ def create_api(lifespan: Lifespan[FastAPI] | None = None) -> FastAPI:
         title="Crewline",
         version=version("crewline"),
         lifespan=lifespan,
-        # The interactive pages load their scripts from a third-party host.
-        docs_url=None,
-        redoc_url=None,
+        # The interactive page loads its scripts from a third-party host.
+        docs=None,
         generate_unique_id_function=lambda route: route.name,
         responses={"4XX": {"model": ErrorResponse}},
     )

@@ -4,7 +4,7 @@ from fastapi import APIRouter
 
 from crewline.accounts import queries, service
 from crewline.accounts.schemas import CurrentUser, ProfileUpdate, SignInRequest, SignInResult
-from crewline.authorization.actor import SessionToken, begin_account_transaction
+from crewline.authorization.actor import SessionToken, authenticate_user, begin_account_transaction
 from crewline.core.database import begin_transaction
 
 router = APIRouter(tags=["accounts"])
@@ -20,6 +20,12 @@ def sign_in(request: SignInRequest) -> SignInResult:
 def sign_out(token: SessionToken) -> None:
     with begin_account_transaction(token) as (session, _):
         service.sign_out(session, token.auth_session_id)
+
+
+@router.get("/auth/session", status_code=HTTPStatus.NO_CONTENT)
+def check_session(token: SessionToken) -> None:
+    with begin_transaction() as session:
+        authenticate_user(session, token)
 
 
 @router.get("/me")

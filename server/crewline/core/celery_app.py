@@ -7,31 +7,12 @@ from redis import RedisError
 from sqlalchemy.orm import Session
 
 from crewline.core.database import run_after_commit
-from crewline.core.redis import REDIS_TIMEOUT_OPTIONS, build_redis_key
-from crewline.settings import get_settings
 
 logger = structlog.get_logger(__name__)
 
 
-def build_celery_config() -> dict[str, object]:
-    return {
-        "broker_url": get_settings().redis_url,
-        "broker_transport_options": {
-            "global_keyprefix": build_redis_key("jobs:"),
-            "max_retries": 0,
-            **REDIS_TIMEOUT_OPTIONS,
-        },
-        "broker_connection_max_retries": None,
-        "broker_connection_retry_on_startup": True,
-        "task_ignore_result": True,
-        "task_publish_retry": False,
-        "worker_enable_remote_control": False,
-        "worker_prefetch_multiplier": 1,
-    }
-
-
 celery_app = Celery("crewline")
-celery_app.add_defaults(build_celery_config)
+celery_app.config_from_object("crewline.core.celery_config")
 
 
 def enqueue_job(

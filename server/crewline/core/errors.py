@@ -17,7 +17,9 @@ class ApiError(Exception):
 class UnauthorizedError(ApiError):
     def __init__(self) -> None:
         super().__init__(
-            HTTPStatus.UNAUTHORIZED, "unauthorized", "The bearer token is missing, invalid or revoked"
+            HTTPStatus.UNAUTHORIZED,
+            "unauthorized",
+            "The bearer token is missing, invalid or revoked",
         )
 
 

@@ -4,6 +4,7 @@ from base64 import urlsafe_b64decode, urlsafe_b64encode
 from collections.abc import Callable, Sequence
 from dataclasses import dataclass
 from functools import cache
+from types import GenericAlias
 from typing import Annotated, Any, Generic, TypeVar
 
 from fastapi import Depends, Query
@@ -50,7 +51,8 @@ def encode_cursor(sort_key: Sequence[object]) -> str:
 
 @cache
 def get_sort_key_adapter(value_types: tuple[type, ...]) -> TypeAdapter[tuple[Any, ...]]:
-    return TypeAdapter(tuple.__class_getitem__(value_types))
+    sort_key_type: Any = GenericAlias(tuple, value_types)
+    return TypeAdapter(sort_key_type)
 
 
 def decode_cursor(cursor: str, value_types: tuple[type, ...]) -> tuple[Any, ...]:

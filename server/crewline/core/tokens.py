@@ -1,6 +1,7 @@
 """Session tokens: JWTs that name an account and one of its session rows."""
 
 from dataclasses import dataclass
+from functools import cache
 from uuid import UUID
 
 import jwt
@@ -17,17 +18,22 @@ class TokenClaims:
     auth_session_id: UUID
 
 
+@cache
+def get_signing_key() -> jwt.Key:
+    return jwt.Key.load(get_settings().secret_key.get_secret_value(), SIGNATURE_ALGORITHM)
+
+
 def encode_session_token(claims: TokenClaims) -> str:
     """The token has no expiry claim: it is valid while its session row exists."""
     payload = {"sub": claims.auth_id, "sid": str(claims.auth_session_id)}
-    return jwt.encode(payload, get_settings().secret_key.get_secret_value(), SIGNATURE_ALGORITHM)
+    return jwt.encode(payload, get_signing_key(), SIGNATURE_ALGORITHM)
 
 
 def decode_session_token(token: str) -> TokenClaims:
     try:
         payload = jwt.decode(
             token,
-            get_settings().secret_key.get_secret_value(),
+            get_signing_key(),
             [SIGNATURE_ALGORITHM],
             options={"require": ["sub", "sid"]},
         )

@@ -9,8 +9,18 @@ from enum import StrEnum
 from typing import Annotated, Any
 from uuid import UUID, uuid4
 
-from sqlalchemy import BindParameter, ColumnElement, DateTime, Enum, MetaData, Text, func
-from sqlalchemy import TypeDecorator, Uuid, type_coerce
+from sqlalchemy import (
+    BindParameter,
+    ColumnElement,
+    DateTime,
+    Enum,
+    MetaData,
+    Text,
+    TypeDecorator,
+    Uuid,
+    func,
+    type_coerce,
+)
 from sqlalchemy.dialects.postgresql import ARRAY, TSVECTOR
 from sqlalchemy.orm import DeclarativeBase, mapped_column
 

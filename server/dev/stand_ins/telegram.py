@@ -1,0 +1,6 @@
+from fastapi import APIRouter
+
+
+class FakeTelegramApi:
+    def __init__(self) -> None:
+        self.router = APIRouter()

@@ -1,0 +1,6 @@
+from fastapi import APIRouter
+
+
+class FakeTranslationEngine:
+    def __init__(self) -> None:
+        self.router = APIRouter()
