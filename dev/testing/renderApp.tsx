@@ -83,6 +83,8 @@ async function renderRoot(
       }),
     );
     await waitFor(() => expect(navigationRef.isReady()).toBe(true), { interval: 10 });
+    // Lets the stored cache finish loading.
+    await act(async () => {});
   }
 
   if (isSignedIn) {

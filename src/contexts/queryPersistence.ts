@@ -33,7 +33,7 @@ function trimQuery(query: DehydratedQuery): DehydratedQuery {
 }
 
 /** Serializes the most recently updated queries that fit in `MAX_CACHE_LENGTH`. */
-export function serializeCache(client: PersistedClient): string {
+function serializeCache(client: PersistedClient): string {
   const candidates = client.clientState.queries
     .map(trimQuery)
     .sort((first, second) => second.state.dataUpdatedAt - first.state.dataUpdatedAt);
