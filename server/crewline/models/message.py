@@ -41,6 +41,11 @@ class Message(Base):
     attachment_ids: Mapped[list[UUID]] = mapped_column(default=list)
     # Set on an activity entry, which records a change of the thread's task and has no text.
     activity: Mapped[dict[str, Any] | None] = mapped_column(JSONB(none_as_null=True))
+    # Summaries of the replies that are not deleted, so that a history page needs no aggregate.
+    reply_count: Mapped[int] = mapped_column(default=0)
+    reply_author_ids: Mapped[list[UUID]] = mapped_column(default=list)
+    last_reply_sequence_number: Mapped[int | None]
+    has_reactions: Mapped[bool] = mapped_column(default=False)
     search_tokens: Mapped[SearchTokens]
     created_at: Mapped[Timestamp] = mapped_column(index=True)
     updated_at: Mapped[Timestamp]
