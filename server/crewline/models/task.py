@@ -1,9 +1,10 @@
 from datetime import date, datetime
-from decimal import Decimal
 from enum import StrEnum
+from typing import Any
 from uuid import UUID
 
 from sqlalchemy import ForeignKey, Index, Numeric
+from sqlalchemy.dialects.postgresql import JSONB
 from sqlalchemy.orm import Mapped, mapped_column
 
 from crewline.models.base import Base, PrimaryKey, SearchTokens, Timestamp
@@ -26,6 +27,9 @@ class TaskPriority(StrEnum):
 class Task(Base):
     __tablename__ = "tasks"
     __table_args__ = (
+        Index(None, "workspace_id", "created_at", "id"),
+        Index(None, "workspace_id", "status", "created_at", "id"),
+        Index(None, "project_id", "created_at", "id"),
         Index(None, "project_id", "status", "created_at", "id"),
         Index(None, "assignee_ids", postgresql_using="gin"),
         Index(None, "search_tokens", postgresql_using="gin"),
@@ -40,11 +44,16 @@ class Task(Base):
     status: Mapped[TaskStatus] = mapped_column(default=TaskStatus.TODO)
     priority: Mapped[TaskPriority] = mapped_column(default=TaskPriority.NORMAL)
     due_date: Mapped[date | None] = mapped_column(index=True)
-    estimate_hours: Mapped[Decimal | None] = mapped_column(Numeric(5, 2))
+    estimate_hours: Mapped[float | None] = mapped_column(Numeric(5, 2, asdecimal=False))
     tags: Mapped[list[str]] = mapped_column(default=list)
     creator_id: Mapped[UUID] = mapped_column(ForeignKey("users.id"), index=True)
     assignee_ids: Mapped[list[UUID]] = mapped_column(default=list)
     closed_by: Mapped[UUID | None] = mapped_column(ForeignKey("users.id"))
+    attachment_ids: Mapped[list[UUID]] = mapped_column(default=list)
+    # Ordered `ChecklistItem` objects. Each write changes one item while it holds the row lock.
+    checklist: Mapped[list[dict[str, Any]]] = mapped_column(JSONB, default=list)
+    # Not a foreign key, since messages already refer to tasks through their conversation.
+    source_message_id: Mapped[UUID | None]
     search_tokens: Mapped[SearchTokens]
     created_at: Mapped[Timestamp]
     updated_at: Mapped[Timestamp]
