@@ -1,7 +1,7 @@
 from enum import StrEnum
 from uuid import UUID
 
-from sqlalchemy import ForeignKey
+from sqlalchemy import ForeignKey, Index, text
 from sqlalchemy.orm import Mapped, mapped_column
 
 from crewline.models.base import Base, PrimaryKey, Timestamp
@@ -13,7 +13,16 @@ class AttachmentKind(StrEnum):
 
 
 class Attachment(Base):
+    """An uploaded file. For an image, the columns describe its display copy."""
+
     __tablename__ = "attachments"
+    __table_args__ = (
+        Index(
+            "ix_attachments_unattached",
+            "created_at",
+            postgresql_where=text("task_id IS NULL AND message_id IS NULL AND NOT is_avatar"),
+        ),
+    )
 
     id: Mapped[PrimaryKey]
     owner_id: Mapped[UUID] = mapped_column(ForeignKey("users.id"))
@@ -30,4 +39,5 @@ class Attachment(Base):
     message_id: Mapped[UUID | None] = mapped_column(
         ForeignKey("messages.id", ondelete="SET NULL"), index=True
     )
+    is_avatar: Mapped[bool] = mapped_column(default=False)
     created_at: Mapped[Timestamp]
