@@ -86,3 +86,9 @@ def list_conversation_viewers(session: Session, conversation_id: UUID) -> dict[A
     """Map each viewer to whether they are a member; a task thread also has other viewers."""
     rows = session.execute(CONVERSATION_VIEWERS_STATEMENT, {"conversation_id": conversation_id})
     return {Actor(*actor_values): is_member for *actor_values, is_member in rows}
+
+
+def can_manage_group(actor: Actor, kind: ConversationKind, creator_id: UUID | None) -> bool:
+    """Whether `actor`, who sees the conversation, may rename it and change its members."""
+    is_staff_creator = creator_id == actor.user_id and not actor.is_client
+    return kind is ConversationKind.GROUP and (actor.is_owner_or_manager or is_staff_creator)

@@ -1,0 +1,152 @@
+from collections.abc import Collection, Sequence
+from typing import Any
+from uuid import UUID
+
+from sqlalchemy import Row, bindparam, func, select
+from sqlalchemy.orm import Session
+
+from crewline.authorization.actor import Actor
+from crewline.authorization.conversations import CONVERSATION_ACCESS, can_manage_group
+from crewline.conversations import columns
+from crewline.conversations.schemas import ConversationRead, InboxFilter, UnreadConversations
+from crewline.core.errors import NotFoundError
+from crewline.core.pagination import Page, PageRequest, apply_keyset, build_page
+from crewline.models.account import User
+from crewline.models.conversation import Conversation, ConversationKind, ConversationMember
+from crewline.models.project import Project
+from crewline.models.task import Task
+from crewline.models.workspace import Membership
+
+ConversationRow = Row[*tuple[Any, ...]]
+
+# One row per conversation and viewer. Filtered by user it is an Inbox; filtered by conversation
+# it gives each recipient of an event their own row.
+CONVERSATION_ROWS = (
+    select(
+        Conversation.id,
+        Conversation.kind,
+        Conversation.name,
+        Conversation.creator_id,
+        Conversation.task_id,
+        Conversation.project_id,
+        Conversation.last_message_at,
+        Conversation.last_sequence_number,
+        ConversationMember.last_read_sequence_number,
+        ConversationMember.is_pinned,
+        ConversationMember.is_muted,
+        Task.status.label("task_status"),
+        Project.name.label("project_name"),
+        Project.archived.label("is_archived"),
+        func.coalesce(Task.title, columns.CHAT_TITLE).label("title"),
+        columns.MEMBER_IDS.label("member_ids"),
+        columns.UNREAD_COUNT.label("unread_count"),
+        columns.IS_VISIBLE_TO_CLIENT.label("is_visible_to_client"),
+    )
+    .select_from(Conversation)
+    .join(Membership, CONVERSATION_ACCESS)
+    .outerjoin(ConversationMember, columns.IS_VIEWER_MEMBER_ROW)
+    .outerjoin(Task, Task.id == Conversation.task_id)
+    .outerjoin(Project, Project.id == Conversation.project_id)
+)
+CONVERSATION_STATEMENT = CONVERSATION_ROWS.where(
+    Membership.user_id == bindparam("user_id"), Conversation.id == bindparam("conversation_id")
+)
+VIEWER_ROWS_STATEMENT = (
+    CONVERSATION_ROWS.add_columns(
+        Membership.user_id, Membership.workspace_id, Membership.role, User.read_language
+    )
+    .join(User, User.id == Membership.user_id)
+    .where(Conversation.id == bindparam("conversation_id"))
+)
+
+INBOX_ROWS = CONVERSATION_ROWS.where(ConversationMember.user_id == bindparam("user_id"))
+INBOX_STATEMENTS = {
+    InboxFilter.ALL: INBOX_ROWS,
+    InboxFilter.TASKS: INBOX_ROWS.where(Conversation.kind == ConversationKind.TASK),
+    InboxFilter.CHATS: INBOX_ROWS.where(Conversation.kind != ConversationKind.TASK),
+}
+INBOX_SORT_COLUMNS = (ConversationMember.is_pinned, Conversation.last_message_at, Conversation.id)
+
+UNREAD_CONVERSATIONS_STATEMENT = (
+    select(Conversation.id)
+    .join(Membership, CONVERSATION_ACCESS)
+    .join(ConversationMember, columns.IS_VIEWER_MEMBER_ROW)
+    .where(
+        ConversationMember.user_id == bindparam("user_id"),
+        ~ConversationMember.is_muted,
+        columns.HAS_NEW_ENTRIES,
+        columns.UNREAD_MESSAGES.exists(),
+    )
+)
+
+
+def build_conversation(viewer: Actor, row: ConversationRow) -> ConversationRead:
+    is_member = row.last_read_sequence_number is not None
+    return ConversationRead(
+        id=row.id,
+        kind=row.kind,
+        title=row.title,
+        name=row.name,
+        task_id=row.task_id,
+        task_status=row.task_status,
+        project_id=row.project_id,
+        project_name=row.project_name,
+        member_ids=row.member_ids,
+        last_message_at=row.last_message_at,
+        last_sequence_number=row.last_sequence_number,
+        last_read_sequence_number=(
+            row.last_read_sequence_number if is_member else row.last_sequence_number
+        ),
+        unread_count=row.unread_count,
+        is_member=is_member,
+        is_pinned=bool(row.is_pinned),
+        is_muted=bool(row.is_muted),
+        is_visible_to_client=row.is_visible_to_client,
+        can_post=not row.is_archived,
+        can_manage=can_manage_group(viewer, row.kind, row.creator_id),
+    )
+
+
+def build_conversations(
+    session: Session, viewer_rows: Sequence[tuple[Actor, ConversationRow]]
+) -> list[ConversationRead]:
+    return [build_conversation(viewer, row) for viewer, row in viewer_rows]
+
+
+def list_conversations(
+    session: Session, actor: Actor, inbox_filter: InboxFilter, page: PageRequest
+) -> Page[ConversationRead]:
+    statement = apply_keyset(
+        INBOX_STATEMENTS[inbox_filter], INBOX_SORT_COLUMNS, page, descending=True
+    )
+    rows = session.execute(statement, {"user_id": actor.user_id})
+    conversations = build_conversations(session, [(actor, row) for row in rows])
+    return build_page(conversations, page, lambda row: (row.is_pinned, row.last_message_at, row.id))
+
+
+def get_conversation(session: Session, actor: Actor, conversation_id: UUID) -> ConversationRead:
+    parameters = {"user_id": actor.user_id, "conversation_id": conversation_id}
+    row = session.execute(CONVERSATION_STATEMENT, parameters).one_or_none()
+    if row is None:
+        raise NotFoundError("Conversation")
+    return build_conversations(session, [(actor, row)])[0]
+
+
+def get_conversation_by_viewer(
+    session: Session, conversation_id: UUID, user_ids: Collection[UUID] | None
+) -> dict[UUID, ConversationRead]:
+    """Map user ids to that user's row. `user_ids=None` selects every viewer."""
+    statement = VIEWER_ROWS_STATEMENT
+    if user_ids is not None:
+        statement = statement.where(Membership.user_id.in_(user_ids))
+    rows = session.execute(statement, {"conversation_id": conversation_id}).all()
+    viewer_rows = [
+        (Actor(row.user_id, row.workspace_id, row.role, row.read_language), row) for row in rows
+    ]
+    conversations = build_conversations(session, viewer_rows)
+    return dict(zip((row.user_id for row in rows), conversations, strict=True))
+
+
+def list_unread_conversations(session: Session, actor: Actor) -> UnreadConversations:
+    conversation_ids = session.scalars(UNREAD_CONVERSATIONS_STATEMENT, {"user_id": actor.user_id})
+    return UnreadConversations(conversation_ids=list(conversation_ids))
