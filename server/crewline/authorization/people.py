@@ -68,6 +68,24 @@ def filter_visible_people(session: Session, actor: Actor, user_ids: Collection[U
     return set(session.scalars(statement))
 
 
+def get_people_visible_to_clients(
+    session: Session, viewers: Collection[Actor]
+) -> dict[UUID, set[UUID]]:
+    """Map the user id of each client among `viewers` to the people whom that client sees."""
+    people_by_client: dict[UUID, set[UUID]] = {
+        viewer.user_id: set() for viewer in viewers if viewer.is_client
+    }
+    if people_by_client:
+        statement = (
+            select(Membership.user_id, Person.user_id)
+            .join_from(Membership, Person, PERSON_ACCESS)
+            .where(Membership.user_id.in_(list(people_by_client)))
+        )
+        for client_id, person_id in session.execute(statement):
+            people_by_client[client_id].add(person_id)
+    return people_by_client
+
+
 def list_person_viewers(session: Session, user_id: UUID) -> list[Actor]:
     statement = ACTORS_STATEMENT.join(Person, PERSON_ACCESS).where(Person.user_id == user_id)
     return [Actor(*row) for row in session.execute(statement)]

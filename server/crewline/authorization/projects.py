@@ -4,6 +4,8 @@ Each `*_ACCESS` condition of this package relates a row to a `Membership` row. F
 selects that user's rows; filtered by row it selects that row's users.
 """
 
+from collections import defaultdict
+from collections.abc import Collection
 from uuid import UUID
 
 from sqlalchemy import ColumnElement, and_, bindparam, exists, or_, select
@@ -11,6 +13,7 @@ from sqlalchemy.orm import QueryableAttribute, Session
 
 from crewline.authorization.actor import ACTORS_STATEMENT, Actor
 from crewline.core.errors import ConflictError, NotFoundError
+from crewline.models.account import User
 from crewline.models.project import Project, ProjectMember
 from crewline.models.workspace import Membership, Role
 
@@ -44,6 +47,12 @@ VISIBLE_PROJECT_STATEMENT = (
 PROJECT_VIEWERS_STATEMENT = ACTORS_STATEMENT.join(Project, PROJECT_ACCESS).where(
     Project.id == bindparam("project_id")
 )
+VIEWERS_BY_PROJECT_STATEMENT = (
+    ACTORS_STATEMENT.add_columns(Project.id)
+    .join(Project, PROJECT_ACCESS)
+    .where(Project.id.in_(bindparam("project_ids")))
+    .order_by(User.display_name, User.id)
+)
 
 
 def load_project(session: Session, actor: Actor, project_id: UUID) -> Project:
@@ -57,6 +66,16 @@ def load_project(session: Session, actor: Actor, project_id: UUID) -> Project:
 def list_project_viewers(session: Session, project_id: UUID) -> list[Actor]:
     rows = session.execute(PROJECT_VIEWERS_STATEMENT, {"project_id": project_id})
     return [Actor(*row) for row in rows]
+
+
+def get_viewers_by_project(
+    session: Session, project_ids: Collection[UUID]
+) -> dict[UUID, list[Actor]]:
+    viewers_by_project = defaultdict(list)
+    rows = session.execute(VIEWERS_BY_PROJECT_STATEMENT, {"project_ids": list(project_ids)})
+    for *actor_values, project_id in rows:
+        viewers_by_project[project_id].append(Actor(*actor_values))
+    return viewers_by_project
 
 
 def require_active_project(project: Project) -> None:
