@@ -9,7 +9,6 @@ import { FakeProjectsApi } from './areas/FakeProjectsApi';
 import { FakeSearchApi } from './areas/FakeSearchApi';
 import { FakeTasksApi } from './areas/FakeTasksApi';
 import { FakeTeamApi } from './areas/FakeTeamApi';
-import { FakeTranslationApi } from './areas/FakeTranslationApi';
 import { FakeWikiApi } from './areas/FakeWikiApi';
 import { FakeHttp } from './FakeHttp';
 import { FakeSocketServer } from './FakeSocketServer';
@@ -32,7 +31,6 @@ export class FakeServer {
   readonly messages: FakeMessagesApi = new FakeMessagesApi(this);
   readonly attachments: FakeAttachmentsApi = new FakeAttachmentsApi(this);
   readonly notifications: FakeNotificationsApi = new FakeNotificationsApi(this);
-  readonly translation: FakeTranslationApi = new FakeTranslationApi(this);
   readonly search: FakeSearchApi = new FakeSearchApi(this);
 
   /** A `role` of null gives an account without a workspace. */

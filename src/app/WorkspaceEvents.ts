@@ -5,6 +5,8 @@ import { usePushNotifications } from '@/hooks/notifications/usePushNotifications
 import { useProjectEvents } from '@/hooks/projects/useProjectEvents';
 import { useTaskEvents } from '@/hooks/tasks/useTaskEvents';
 import { useTeamEvents } from '@/hooks/team/useTeamEvents';
+import { usePendingTranslationRefetch } from '@/hooks/translation/usePendingTranslationRefetch';
+import { useReadingLanguageRefetch } from '@/hooks/translation/useReadingLanguageRefetch';
 import { useWikiEvents } from '@/hooks/wiki/useWikiEvents';
 
 /** Mounts each area's event handlers once, whichever screens are open. */
@@ -16,6 +18,8 @@ export function WorkspaceEvents(): null {
   useInboxEvents();
   useMessageEvents();
   useWikiEvents();
+  useReadingLanguageRefetch();
+  usePendingTranslationRefetch();
   usePushNotifications();
   return null;
 }
