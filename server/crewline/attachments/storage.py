@@ -1,11 +1,9 @@
 """The file storage boundary. No other module knows where or how files are kept."""
 
 import shutil
-from collections.abc import Iterator
-from contextlib import contextmanager
-from datetime import datetime
+from collections.abc import Mapping
 from pathlib import Path
-from tempfile import TemporaryDirectory
+from typing import BinaryIO
 
 from crewline.attachments.schemas import FileVariant
 from crewline.settings import get_settings
@@ -16,35 +14,26 @@ class DirectoryStorage:
 
     def __init__(self, root_directory: Path) -> None:
         self.root_directory = root_directory
-        self.staging_root = root_directory / "staging"
 
     def get_file_path(self, storage_key: str, variant: FileVariant) -> Path:
         return self.root_directory / storage_key[:2] / f"{storage_key}.{variant}"
 
-    @contextmanager
-    def create_staging_directory(self) -> Iterator[Path]:
-        """Provide a directory for one upload, and delete it with its contents on exit.
-
-        It is on the storage's file system, so `store_file` is an atomic rename.
-        """
-        self.staging_root.mkdir(parents=True, exist_ok=True)
-        with TemporaryDirectory(dir=self.staging_root) as directory_name:
-            yield Path(directory_name)
-
-    def store_file(self, staged_path: Path, storage_key: str, variant: FileVariant) -> None:
-        file_path = self.get_file_path(storage_key, variant)
-        file_path.parent.mkdir(exist_ok=True)
-        staged_path.replace(file_path)
+    def write_files(self, storage_key: str, contents: Mapping[FileVariant, BinaryIO]) -> None:
+        """Write every variant in chunks. A failure leaves none of them behind."""
+        try:
+            for variant, content in contents.items():
+                file_path = self.get_file_path(storage_key, variant)
+                file_path.parent.mkdir(parents=True, exist_ok=True)
+                content.seek(0)
+                with file_path.open("wb") as stored_file:
+                    shutil.copyfileobj(content, stored_file)
+        except OSError:
+            self.delete_files(storage_key)
+            raise
 
     def delete_files(self, storage_key: str) -> None:
         for variant in FileVariant:
             self.get_file_path(storage_key, variant).unlink(missing_ok=True)
-
-    def delete_staging_directories(self, modified_before: datetime) -> None:
-        """Delete what a process left behind when it was killed during an upload."""
-        for directory in self.staging_root.glob("*"):
-            if directory.stat().st_mtime < modified_before.timestamp():
-                shutil.rmtree(directory)
 
 
 def get_storage() -> DirectoryStorage:

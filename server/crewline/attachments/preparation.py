@@ -1,0 +1,22 @@
+"""Turns a received file into a stored one's contents, off the event loop."""
+
+import asyncio
+from concurrent.futures import ThreadPoolExecutor
+
+from starlette.concurrency import run_in_threadpool
+
+from crewline.attachments.documents import prepare_document
+from crewline.attachments.file_formats import FileFormat, detect_formats
+from crewline.attachments.images import prepare_image
+from crewline.attachments.prepared_file import PreparedFile
+from crewline.attachments.upload_form import ReceivedFile
+
+# Bounds the memory of decoded images. Queued images wait on disk and hold no request thread.
+image_executor = ThreadPoolExecutor(max_workers=2, thread_name_prefix="images")
+
+
+async def prepare_file(file: ReceivedFile) -> PreparedFile:
+    formats = await run_in_threadpool(detect_formats, file)
+    if FileFormat.IMAGE in formats:
+        return await asyncio.wrap_future(image_executor.submit(prepare_image, file))
+    return await run_in_threadpool(prepare_document, file, formats)
