@@ -6,7 +6,12 @@ from sqlalchemy import and_, any_, bindparam, or_, select
 from sqlalchemy.orm import Session
 
 from crewline.authorization.actor import ACTORS_STATEMENT, Actor
-from crewline.authorization.projects import IS_ACTIVE_MEMBER, IS_STAFF, match_project_member
+from crewline.authorization.projects import (
+    IS_ACTIVE_MEMBER,
+    IS_OWNER_OR_MANAGER,
+    IS_STAFF,
+    match_project_member,
+)
 from crewline.core.errors import NotFoundError
 from crewline.models.task import Task, TaskStatus
 from crewline.models.workspace import Membership
@@ -22,6 +27,8 @@ TASK_ACCESS = and_(
     ),
     match_project_member(Task.project_id),
 )
+# The SQL form of `can_close_task`.
+CAN_CLOSE_TASK = or_(IS_OWNER_OR_MANAGER, Membership.user_id == Task.creator_id)
 
 VISIBLE_TASK_STATEMENT = (
     select(Task)
@@ -42,6 +49,20 @@ def load_task(session: Session, actor: Actor, task_id: UUID, *, lock: bool = Fal
     return task
 
 
+def load_restorable_task(session: Session, actor: Actor, task_id: UUID) -> Task:
+    """Load and lock a task, which may be a deleted one if `actor` may delete tasks."""
+    if not can_delete_tasks(actor):
+        return load_task(session, actor, task_id, lock=True)
+    task = session.scalar(
+        select(Task)
+        .where(Task.id == task_id, Task.workspace_id == actor.workspace_id)
+        .with_for_update(key_share=True)
+    )
+    if task is None:
+        raise NotFoundError("Task")
+    return task
+
+
 def list_task_viewers(session: Session, task_id: UUID) -> list[Actor]:
     return [Actor(*row) for row in session.execute(TASK_VIEWERS_STATEMENT, {"task_id": task_id})]
 
@@ -57,3 +78,16 @@ def can_edit_task(actor: Actor, task: Task) -> bool:
 
 def can_set_task_status(actor: Actor, task: Task, status: TaskStatus) -> bool:
     return can_close_task(actor, task) if status is TaskStatus.DONE else can_edit_task(actor, task)
+
+
+def can_assign_task(actor: Actor, task: Task) -> bool:
+    """Covers `assigneeIds` and `wikiLinks`, which a client never sets."""
+    return not actor.is_client and can_edit_task(actor, task)
+
+
+def can_assign_clients(actor: Actor) -> bool:
+    return actor.is_owner_or_manager
+
+
+def can_delete_tasks(actor: Actor) -> bool:
+    return actor.is_owner_or_manager
