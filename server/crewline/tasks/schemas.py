@@ -45,10 +45,10 @@ class TaskCreate(InputSchema):
     priority: TaskPriority = TaskPriority.NORMAL
     due_date: DueDate | None = None
     estimate_hours: EstimateHours | None = None
-    tags: Tags = []
-    assignee_ids: AssigneeIds = []
-    attachment_ids: AttachmentIds = []
-    wiki_links: WikiLinkInputs = []
+    tags: Tags = Field(default_factory=list)
+    assignee_ids: AssigneeIds = Field(default_factory=list)
+    attachment_ids: AttachmentIds = Field(default_factory=list)
+    wiki_links: WikiLinkInputs = Field(default_factory=list)
     source_message_id: UUID | None = None
 
 
