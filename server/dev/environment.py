@@ -24,7 +24,7 @@ def build_core_environment(database_url: str, api_port: int) -> dict[str, str]:
         "REDIS_URL": REDIS_URL,
         "REDIS_KEY_PREFIX": database_name,
         "SECRET_KEY": "development-secret-key-for-local-use-only",
-        "PUBLIC_URL": f"http://localhost:{api_port}",
+        "PUBLIC_URL": f"http://127.0.0.1:{api_port}",
         "STORAGE_DIRECTORY": str(Path(gettempdir()) / f"{database_name}_files"),
     }
 

@@ -44,12 +44,18 @@ def read_demo_accounts() -> list[DemoAccount]:
     return TypeAdapter(list[DemoAccount]).validate_json(ACCOUNTS_PATH.read_bytes())
 
 
-def seed_workspace(session: Session) -> DemoWorkspace:
+def seed_workspace(session: Session, email_tag: str | None = None) -> DemoWorkspace:
+    """`email_tag` makes the addresses unique, so that one database can hold several copies."""
     demo = DemoWorkspace()
     accounts = read_demo_accounts()
+    separator = f"+{email_tag}@" if email_tag else "@"
     users = [
         insert_user(
-            session, account.email, account.password, account.display_name, account.read_language
+            session,
+            account.email.replace("@", separator),
+            account.password,
+            account.display_name,
+            account.read_language,
         )
         for account in accounts
     ]

@@ -3,6 +3,7 @@
 import uvicorn
 from fastapi import FastAPI
 
+from dev.stand_ins import fixtures
 from dev.stand_ins.smtp import FakeSmtpServer
 from dev.stand_ins.telegram import FakeTelegramApi
 from dev.stand_ins.translation import FakeTranslationEngine
@@ -17,6 +18,7 @@ class StandIns:
         self.app.include_router(self.smtp.router, prefix="/mail")
         self.app.include_router(self.telegram.router, prefix="/telegram")
         self.app.include_router(self.translation.router, prefix="/translation")
+        self.app.include_router(fixtures.router, prefix="/fixtures")
 
 
 def serve_stand_ins(http_port: int, smtp_port: int) -> None:
