@@ -25,11 +25,10 @@ class WikiPage(Base):
     title: Mapped[str]
     body: Mapped[str]
     original_language: Mapped[str]
-    # These four are derived from `body` on each save, so that no read parses Markdown. They hold
+    # These three are derived from `body` on each save, so that no read parses Markdown. They hold
     # no task link label, and are therefore the same for every viewer.
     headings: Mapped[list[dict[str, str | int]]] = mapped_column(JSONB, default=list)
     plain_text: Mapped[str] = mapped_column(default="", deferred=True)
-    excerpt: Mapped[str] = mapped_column(default="")
     search_tokens: Mapped[SearchTokens]
     revision_number: Mapped[int] = mapped_column(default=1)
     updated_by: Mapped[UUID] = mapped_column(ForeignKey("users.id"))

@@ -14,7 +14,6 @@ from markdown_it.token import Token
 from crewline.wiki.schemas import MAX_HEADING_LENGTH, WikiHeading
 from crewline.wiki.task_links import TASK_LINK_PATTERN, TASK_URL_PATTERN
 
-MAX_EXCERPT_LENGTH = 160
 EMPTY_HEADING_SLUG = "section"
 # Stands for a task link in plain text, which viewers with different access share.
 TASK_PLACEHOLDER = "…"
@@ -30,7 +29,6 @@ class ParsedBody:
     # In order of first appearance.
     task_ids: list[UUID]
     plain_text: str
-    excerpt: str
     # True if a task link has a form whose label `mask_task_links` would miss.
     has_unmaskable_task_link: bool
 
@@ -88,16 +86,6 @@ def build_plain_text(tokens: list[Token]) -> str:
     return "\n".join(extract_block_text(token) for token in tokens if token.content)
 
 
-def build_excerpt(tokens: list[Token]) -> str:
-    """Return the beginning of the first paragraph."""
-    for opening, inline in pairwise(tokens):
-        if opening.type == "paragraph_open":
-            text = extract_block_text(inline)
-            is_too_long = len(text) > MAX_EXCERPT_LENGTH
-            return text[:MAX_EXCERPT_LENGTH].rsplit(" ", 1)[0] + "…" if is_too_long else text
-    return ""
-
-
 def list_task_links(inline: Token) -> list[tuple[UUID, Token]]:
     children = inline.children or []
     return [(task_id, child) for child in children if (task_id := get_linked_task_id(child))]
@@ -116,7 +104,6 @@ def parse_body(body: str) -> ParsedBody:
         headings=build_headings(tokens),
         task_ids=list(dict.fromkeys(task_ids)),
         plain_text=build_plain_text(tokens),
-        excerpt=build_excerpt(tokens),
         has_unmaskable_task_link=any(map(has_unmaskable_task_link, tokens)),
     )
 

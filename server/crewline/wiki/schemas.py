@@ -30,7 +30,7 @@ WikiLinkInputs = Annotated[list[WikiLinkInput], Field(max_length=MAX_LINKS_PER_T
 class WikiLinkRead(Schema):
     page_id: UUID
     heading_slug: str | None
-    # Both texts are in the reader's language once translated.
+    # In the reader's language once translated.
     page_title: str
     # Null for a link to the whole page, and for a section that no longer exists.
     heading_text: str | None
