@@ -25,6 +25,7 @@ from crewline.models.conversation import Conversation
 from crewline.models.message import Message
 from crewline.models.reaction import Reaction
 from crewline.notifications.service import notify_message, notify_new_mentions
+from crewline.tasks.events import publish_comment_count
 from crewline.translation.service import delete_translations, translate_new_message
 
 
@@ -67,6 +68,8 @@ def send_message(
         publish_messages(session, MESSAGE_UPDATED, [parent], viewers)
     if follower_ids:
         publish_conversation(session, conversation_id)
+    if conversation.task_id:
+        publish_comment_count(session, conversation, viewers)
     members = [viewer for viewer, is_member in viewers.items() if is_member]
     notify_message(session, actor, message, conversation, members, mentions)
     return builder.build(message, actor)
@@ -104,6 +107,7 @@ def edit_message(
     builder = publish_messages(session, MESSAGE_UPDATED, [message], viewers)
     if follower_ids:
         publish_conversation(session, conversation.id)
+        publish_comment_count(session, conversation, viewers)
     notify_new_mentions(session, actor, message, new_mentions)
     return builder.build(message, actor)
 
@@ -131,6 +135,8 @@ def delete_message(session: Session, actor: Actor, message_id: UUID) -> MessageR
         changed_messages.append(parent)
     viewers = list_conversation_viewers(session, conversation.id)
     builder = publish_messages(session, MESSAGE_UPDATED, changed_messages, viewers)
+    if conversation.task_id:
+        publish_comment_count(session, conversation, viewers)
     return builder.build(message, actor)
 
 
