@@ -8,6 +8,9 @@ from sqlalchemy.orm import Mapped, mapped_column
 from crewline.models.base import Base, PrimaryKey, Timestamp
 from crewline.models.task import TaskStatus
 
+DEFAULT_QUIET_HOURS_START = time(22)
+DEFAULT_QUIET_HOURS_END = time(7)
+
 
 class NotificationChannel(StrEnum):
     PUSH = "push"
@@ -31,9 +34,10 @@ class NotificationSettings(Base):
     user_id: Mapped[UUID] = mapped_column(ForeignKey("users.id"), primary_key=True)
     disabled_channels: Mapped[list[str]] = mapped_column(default=list)
     disabled_topics: Mapped[list[str]] = mapped_column(default=list)
-    # In the user's time zone. Both are null while quiet hours are off.
-    quiet_hours_start: Mapped[time | None]
-    quiet_hours_end: Mapped[time | None]
+    has_quiet_hours: Mapped[bool] = mapped_column(default=False)
+    # In the user's time zone.
+    quiet_hours_start: Mapped[time] = mapped_column(default=DEFAULT_QUIET_HOURS_START)
+    quiet_hours_end: Mapped[time] = mapped_column(default=DEFAULT_QUIET_HOURS_END)
 
 
 class NotificationPref(Base):
@@ -89,6 +93,8 @@ class Delivery(Base):
     due_date: Mapped[date | None]
     created_at: Mapped[Timestamp]
     attempt_count: Mapped[int] = mapped_column(default=0)
+    # Set when a translation is first found missing. After this time the original is sent.
+    translation_deadline: Mapped[datetime | None]
     # Null once the delivery is sent or abandoned.
     next_attempt_at: Mapped[datetime | None]
     sent_at: Mapped[datetime | None]

@@ -29,6 +29,7 @@ from crewline.models.task import TaskStatus
 from crewline.notifications.preferences import list_available_channels, match_enabled_delivery
 
 DISPATCH_JOB_NAME = "notifications.dispatch_deliveries"
+SEND_JOB_NAME = "notifications.send_deliveries"
 
 # A new-message e-mail waits this long for further messages, and for the recipient to read them.
 EMAIL_BATCH_DELAY = timedelta(minutes=5)

@@ -2,6 +2,7 @@
 
 from sqlalchemy import ColumnElement, SQLColumnExpression, and_, any_, exists, func, or_, select
 
+from crewline.mail.smtp import is_email_configured
 from crewline.models.account import User
 from crewline.models.conversation import Conversation, ConversationMember
 from crewline.models.notification import (
@@ -24,7 +25,7 @@ def list_available_channels() -> list[NotificationChannel]:
     """The channels that this server has settings for."""
     settings = get_settings()
     channels = [NotificationChannel.PUSH]
-    if settings.smtp_host and settings.smtp_sender:
+    if is_email_configured():
         channels.append(NotificationChannel.EMAIL)
     if settings.telegram_bot_token and settings.telegram_bot_username:
         channels.append(NotificationChannel.TELEGRAM)
