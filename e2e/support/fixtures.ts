@@ -49,10 +49,12 @@ export const test = baseTest.extend<Fixtures & PhoneOptions>({
     await provide(async () => {
       const context = await browser.newContext();
       await servePreview(context);
+      // The export is a release build, whose Sign in refuses the test server's HTTP address.
+      await context.addInitScript((url) => localStorage.setItem('serverUrl', url), SERVER_URL);
       const page = await context.newPage();
       pages.push(page);
       page.on('pageerror', (error) => uncaughtErrors.push(error));
-      await page.goto(`/sign-in?serverUrl=${encodeURIComponent(SERVER_URL)}`);
+      await page.goto('/');
       return page;
     });
     await Promise.all(pages.map((page) => page.context().close()));

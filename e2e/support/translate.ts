@@ -7,7 +7,8 @@ const LOCALES_DIRECTORY = path.resolve(__dirname, '../../src/locales');
 /** Gives the app's own texts, so that one test can find controls in every language. */
 export async function createTranslator(language: string): Promise<TFunction> {
   const directory = path.join(LOCALES_DIRECTORY, language);
-  const namespaces = readdirSync(directory).map((fileName) => [
+  const fileNames = readdirSync(directory).filter((fileName) => fileName.endsWith('.json'));
+  const namespaces = fileNames.map((fileName) => [
     path.parse(fileName).name,
     JSON.parse(readFileSync(path.join(directory, fileName), 'utf8')),
   ]);

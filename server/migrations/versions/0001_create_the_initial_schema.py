@@ -10,6 +10,20 @@ down_revision = None
 
 def upgrade() -> None:
     op.create_table(
+        "text_changes",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column(
+            "kind",
+            sa.Enum(
+                "message", "task", "wiki_page", name="sourcekind", native_enum=False, length=32
+            ),
+            nullable=False,
+        ),
+        sa.Column("row_id", sa.Uuid(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_text_changes")),
+    )
+    op.create_table(
         "users",
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("auth_id", sa.Text(), nullable=False),
@@ -39,6 +53,86 @@ def upgrade() -> None:
     )
     op.create_index(op.f("ix_auth_sessions_user_id"), "auth_sessions", ["user_id"], unique=False)
     op.create_table(
+        "notification_prefs",
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column(
+            "channel",
+            sa.Enum(
+                "push",
+                "email",
+                "telegram",
+                name="notificationchannel",
+                native_enum=False,
+                length=32,
+            ),
+            nullable=False,
+        ),
+        sa.Column(
+            "topic",
+            sa.Enum(
+                "mention",
+                "assignment",
+                "status",
+                "due_soon",
+                "message",
+                name="notificationtopic",
+                native_enum=False,
+                length=32,
+            ),
+            nullable=False,
+        ),
+        sa.Column("enabled", sa.Boolean(), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["user_id"], ["users.id"], name=op.f("fk_notification_prefs_user_id")
+        ),
+        sa.PrimaryKeyConstraint("user_id", "channel", "topic", name=op.f("pk_notification_prefs")),
+    )
+    op.create_table(
+        "notification_settings",
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column("disabled_channels", postgresql.ARRAY(sa.Text()), nullable=False),
+        sa.Column("disabled_topics", postgresql.ARRAY(sa.Text()), nullable=False),
+        sa.Column("quiet_hours_start", sa.Time(), nullable=True),
+        sa.Column("quiet_hours_end", sa.Time(), nullable=True),
+        sa.ForeignKeyConstraint(
+            ["user_id"], ["users.id"], name=op.f("fk_notification_settings_user_id")
+        ),
+        sa.PrimaryKeyConstraint("user_id", name=op.f("pk_notification_settings")),
+    )
+    op.create_table(
+        "password_resets",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("expires_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("used_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("revoked_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("email_due_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("email_attempt_count", sa.Integer(), nullable=False),
+        sa.Column("email_sent_at", sa.DateTime(timezone=True), nullable=True),
+        sa.ForeignKeyConstraint(
+            ["user_id"], ["users.id"], name=op.f("fk_password_resets_user_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_password_resets")),
+    )
+    op.create_index(
+        op.f("ix_password_resets_email_due_at"), "password_resets", ["email_due_at"], unique=False
+    )
+    op.create_index(
+        op.f("ix_password_resets_user_id"), "password_resets", ["user_id"], unique=False
+    )
+    op.create_table(
+        "telegram_link_codes",
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column("code", sa.Text(), nullable=False),
+        sa.Column("expires_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["user_id"], ["users.id"], name=op.f("fk_telegram_link_codes_user_id")
+        ),
+        sa.PrimaryKeyConstraint("user_id", name=op.f("pk_telegram_link_codes")),
+        sa.UniqueConstraint("code", name=op.f("uq_telegram_link_codes_code")),
+    )
+    op.create_table(
         "workspaces",
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("name", sa.Text(), nullable=False),
@@ -46,6 +140,59 @@ def upgrade() -> None:
         sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
         sa.ForeignKeyConstraint(["owner_id"], ["users.id"], name=op.f("fk_workspaces_owner_id")),
         sa.PrimaryKeyConstraint("id", name=op.f("pk_workspaces")),
+    )
+    op.create_table(
+        "device_tokens",
+        sa.Column("auth_session_id", sa.Uuid(), nullable=False),
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column("token", sa.Text(), nullable=False),
+        sa.Column("platform", sa.Text(), nullable=False),
+        sa.Column("endpoint_id", sa.Text(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["auth_session_id"],
+            ["auth_sessions.id"],
+            name=op.f("fk_device_tokens_auth_session_id"),
+            ondelete="CASCADE",
+        ),
+        sa.ForeignKeyConstraint(["user_id"], ["users.id"], name=op.f("fk_device_tokens_user_id")),
+        sa.PrimaryKeyConstraint("auth_session_id", name=op.f("pk_device_tokens")),
+    )
+    op.create_table(
+        "invitations",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("workspace_id", sa.Uuid(), nullable=False),
+        sa.Column("inviter_id", sa.Uuid(), nullable=False),
+        sa.Column("email", sa.Text(), nullable=False),
+        sa.Column(
+            "role",
+            sa.Enum(
+                "owner", "manager", "executor", "client", name="role", native_enum=False, length=32
+            ),
+            nullable=False,
+        ),
+        sa.Column("project_ids", postgresql.ARRAY(sa.Uuid()), nullable=False),
+        sa.Column("language", sa.Text(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("expires_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("used_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("revoked_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("email_due_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("email_attempt_count", sa.Integer(), nullable=False),
+        sa.Column("email_sent_at", sa.DateTime(timezone=True), nullable=True),
+        sa.ForeignKeyConstraint(
+            ["inviter_id"], ["users.id"], name=op.f("fk_invitations_inviter_id")
+        ),
+        sa.ForeignKeyConstraint(
+            ["workspace_id"], ["workspaces.id"], name=op.f("fk_invitations_workspace_id")
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_invitations")),
+    )
+    op.create_index(
+        op.f("ix_invitations_email_due_at"), "invitations", ["email_due_at"], unique=False
+    )
+    op.create_index(
+        op.f("ix_invitations_workspace_id"), "invitations", ["workspace_id"], unique=False
     )
     op.create_table(
         "memberships",
@@ -90,8 +237,16 @@ def upgrade() -> None:
         sa.Column("title", sa.Text(), nullable=False),
         sa.Column("body", sa.Text(), nullable=False),
         sa.Column("original_language", sa.Text(), nullable=False),
+        sa.Column("headings", postgresql.JSONB(astext_type=sa.Text()), nullable=False),
+        sa.Column("plain_text", sa.Text(), nullable=False),
+        sa.Column("excerpt", sa.Text(), nullable=False),
         sa.Column("search_tokens", postgresql.TSVECTOR(), nullable=False),
+        sa.Column("revision_number", sa.Integer(), nullable=False),
+        sa.Column("updated_by", sa.Uuid(), nullable=False),
         sa.Column("updated_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["updated_by"], ["users.id"], name=op.f("fk_wiki_pages_updated_by")
+        ),
         sa.ForeignKeyConstraint(
             ["workspace_id"], ["workspaces.id"], name=op.f("fk_wiki_pages_workspace_id")
         ),
@@ -105,7 +260,10 @@ def upgrade() -> None:
         postgresql_using="gin",
     )
     op.create_index(
-        op.f("ix_wiki_pages_workspace_id"), "wiki_pages", ["workspace_id"], unique=False
+        op.f("ix_wiki_pages_workspace_id_updated_at_id"),
+        "wiki_pages",
+        ["workspace_id", "updated_at", "id"],
+        unique=False,
     )
     op.create_table(
         "project_members",
@@ -149,11 +307,16 @@ def upgrade() -> None:
             nullable=False,
         ),
         sa.Column("due_date", sa.Date(), nullable=True),
-        sa.Column("estimate_hours", sa.Numeric(precision=5, scale=2), nullable=True),
+        sa.Column(
+            "estimate_hours", sa.Numeric(precision=5, scale=2, asdecimal=False), nullable=True
+        ),
         sa.Column("tags", postgresql.ARRAY(sa.Text()), nullable=False),
         sa.Column("creator_id", sa.Uuid(), nullable=False),
         sa.Column("assignee_ids", postgresql.ARRAY(sa.Uuid()), nullable=False),
         sa.Column("closed_by", sa.Uuid(), nullable=True),
+        sa.Column("attachment_ids", postgresql.ARRAY(sa.Uuid()), nullable=False),
+        sa.Column("checklist", postgresql.JSONB(astext_type=sa.Text()), nullable=False),
+        sa.Column("source_message_id", sa.Uuid(), nullable=True),
         sa.Column("search_tokens", postgresql.TSVECTOR(), nullable=False),
         sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
         sa.Column("updated_at", sa.DateTime(timezone=True), nullable=False),
@@ -176,6 +339,12 @@ def upgrade() -> None:
     op.create_index(op.f("ix_tasks_creator_id"), "tasks", ["creator_id"], unique=False)
     op.create_index(op.f("ix_tasks_due_date"), "tasks", ["due_date"], unique=False)
     op.create_index(
+        op.f("ix_tasks_project_id_created_at_id"),
+        "tasks",
+        ["project_id", "created_at", "id"],
+        unique=False,
+    )
+    op.create_index(
         op.f("ix_tasks_project_id_status_created_at_id"),
         "tasks",
         ["project_id", "status", "created_at", "id"],
@@ -187,6 +356,38 @@ def upgrade() -> None:
         ["search_tokens"],
         unique=False,
         postgresql_using="gin",
+    )
+    op.create_index(
+        op.f("ix_tasks_workspace_id_created_at_id"),
+        "tasks",
+        ["workspace_id", "created_at", "id"],
+        unique=False,
+    )
+    op.create_index(
+        op.f("ix_tasks_workspace_id_status_created_at_id"),
+        "tasks",
+        ["workspace_id", "status", "created_at", "id"],
+        unique=False,
+    )
+    op.create_table(
+        "wiki_revisions",
+        sa.Column("page_id", sa.Uuid(), nullable=False),
+        sa.Column("revision_number", sa.Integer(), nullable=False),
+        sa.Column("title", sa.Text(), nullable=False),
+        sa.Column("body", sa.Text(), nullable=False),
+        sa.Column("author_id", sa.Uuid(), nullable=False),
+        sa.Column("restored_revision_number", sa.Integer(), nullable=True),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["author_id"], ["users.id"], name=op.f("fk_wiki_revisions_author_id")
+        ),
+        sa.ForeignKeyConstraint(
+            ["page_id"],
+            ["wiki_pages.id"],
+            name=op.f("fk_wiki_revisions_page_id"),
+            ondelete="CASCADE",
+        ),
+        sa.PrimaryKeyConstraint("page_id", "revision_number", name=op.f("pk_wiki_revisions")),
     )
     op.create_table(
         "conversations",
@@ -237,6 +438,44 @@ def upgrade() -> None:
         op.f("ix_conversations_workspace_id"), "conversations", ["workspace_id"], unique=False
     )
     op.create_table(
+        "wiki_task_links",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("task_id", sa.Uuid(), nullable=False),
+        sa.Column("page_id", sa.Uuid(), nullable=False),
+        sa.Column(
+            "source",
+            sa.Enum(
+                "task_attach", "page_text", name="wikilinksource", native_enum=False, length=32
+            ),
+            nullable=False,
+        ),
+        sa.Column("position", sa.Integer(), nullable=False),
+        sa.Column("heading_slug", sa.Text(), nullable=True),
+        sa.Column("heading_text", sa.Text(), nullable=True),
+        sa.ForeignKeyConstraint(
+            ["page_id"],
+            ["wiki_pages.id"],
+            name=op.f("fk_wiki_task_links_page_id"),
+            ondelete="CASCADE",
+        ),
+        sa.ForeignKeyConstraint(
+            ["task_id"], ["tasks.id"], name=op.f("fk_wiki_task_links_task_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_wiki_task_links")),
+    )
+    op.create_index(
+        op.f("ix_wiki_task_links_page_id_source"),
+        "wiki_task_links",
+        ["page_id", "source"],
+        unique=False,
+    )
+    op.create_index(
+        op.f("ix_wiki_task_links_task_id_source"),
+        "wiki_task_links",
+        ["task_id", "source"],
+        unique=False,
+    )
+    op.create_table(
         "conversation_members",
         sa.Column("conversation_id", sa.Uuid(), nullable=False),
         sa.Column("user_id", sa.Uuid(), nullable=False),
@@ -273,6 +512,10 @@ def upgrade() -> None:
         sa.Column(
             "activity", postgresql.JSONB(none_as_null=True, astext_type=sa.Text()), nullable=True
         ),
+        sa.Column("reply_count", sa.Integer(), nullable=False),
+        sa.Column("reply_author_ids", postgresql.ARRAY(sa.Uuid()), nullable=False),
+        sa.Column("last_reply_sequence_number", sa.Integer(), nullable=True),
+        sa.Column("has_reactions", sa.Boolean(), nullable=False),
         sa.Column("search_tokens", postgresql.TSVECTOR(), nullable=False),
         sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
         sa.Column("updated_at", sa.DateTime(timezone=True), nullable=False),
@@ -344,6 +587,7 @@ def upgrade() -> None:
         sa.Column("height", sa.Integer(), nullable=True),
         sa.Column("task_id", sa.Uuid(), nullable=True),
         sa.Column("message_id", sa.Uuid(), nullable=True),
+        sa.Column("is_avatar", sa.Boolean(), nullable=False),
         sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
         sa.ForeignKeyConstraint(
             ["message_id"],
@@ -359,6 +603,231 @@ def upgrade() -> None:
     )
     op.create_index(op.f("ix_attachments_message_id"), "attachments", ["message_id"], unique=False)
     op.create_index(op.f("ix_attachments_task_id"), "attachments", ["task_id"], unique=False)
+    op.create_index(
+        "ix_attachments_unattached",
+        "attachments",
+        ["created_at"],
+        unique=False,
+        postgresql_where=sa.text("task_id IS NULL AND message_id IS NULL AND NOT is_avatar"),
+    )
+    op.create_table(
+        "notification_deliveries",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column(
+            "channel",
+            sa.Enum(
+                "push",
+                "email",
+                "telegram",
+                name="notificationchannel",
+                native_enum=False,
+                length=32,
+            ),
+            nullable=False,
+        ),
+        sa.Column(
+            "topic",
+            sa.Enum(
+                "mention",
+                "assignment",
+                "status",
+                "due_soon",
+                "message",
+                name="notificationtopic",
+                native_enum=False,
+                length=32,
+            ),
+            nullable=False,
+        ),
+        sa.Column("conversation_id", sa.Uuid(), nullable=False),
+        sa.Column("message_id", sa.Uuid(), nullable=True),
+        sa.Column("actor_id", sa.Uuid(), nullable=True),
+        sa.Column("is_client_task", sa.Boolean(), nullable=False),
+        sa.Column(
+            "task_status",
+            sa.Enum(
+                "todo",
+                "in_progress",
+                "review",
+                "done",
+                name="taskstatus",
+                native_enum=False,
+                length=32,
+            ),
+            nullable=True,
+        ),
+        sa.Column("due_date", sa.Date(), nullable=True),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("attempt_count", sa.Integer(), nullable=False),
+        sa.Column("next_attempt_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("sent_at", sa.DateTime(timezone=True), nullable=True),
+        sa.ForeignKeyConstraint(
+            ["actor_id"], ["users.id"], name=op.f("fk_notification_deliveries_actor_id")
+        ),
+        sa.ForeignKeyConstraint(
+            ["conversation_id"],
+            ["conversations.id"],
+            name=op.f("fk_notification_deliveries_conversation_id"),
+            ondelete="CASCADE",
+        ),
+        sa.ForeignKeyConstraint(
+            ["message_id"],
+            ["messages.id"],
+            name=op.f("fk_notification_deliveries_message_id"),
+            ondelete="CASCADE",
+        ),
+        sa.ForeignKeyConstraint(
+            ["user_id"], ["users.id"], name=op.f("fk_notification_deliveries_user_id")
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_notification_deliveries")),
+    )
+    op.create_index(
+        op.f("ix_notification_deliveries_channel_next_attempt_at"),
+        "notification_deliveries",
+        ["channel", "next_attempt_at"],
+        unique=False,
+        postgresql_where=sa.text("next_attempt_at IS NOT NULL"),
+    )
+    op.create_index(
+        op.f("ix_notification_deliveries_conversation_id"),
+        "notification_deliveries",
+        ["conversation_id"],
+        unique=False,
+    )
+    op.create_index(
+        op.f("ix_notification_deliveries_message_id"),
+        "notification_deliveries",
+        ["message_id"],
+        unique=False,
+    )
+    op.create_index(
+        op.f("ix_notification_deliveries_user_id_sent_at_id"),
+        "notification_deliveries",
+        ["user_id", "sent_at", "id"],
+        unique=False,
+        postgresql_where=sa.text("sent_at IS NOT NULL"),
+    )
+    op.create_index(
+        "uq_notification_deliveries_due_soon",
+        "notification_deliveries",
+        ["conversation_id", "user_id", "due_date", "channel"],
+        unique=True,
+        postgresql_where=sa.text("due_date IS NOT NULL"),
+    )
+    op.create_table(
+        "reactions",
+        sa.Column("message_id", sa.Uuid(), nullable=False),
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column("emoji", sa.Text(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["message_id"],
+            ["messages.id"],
+            name=op.f("fk_reactions_message_id"),
+            ondelete="CASCADE",
+        ),
+        sa.ForeignKeyConstraint(["user_id"], ["users.id"], name=op.f("fk_reactions_user_id")),
+        sa.PrimaryKeyConstraint("message_id", "user_id", "emoji", name=op.f("pk_reactions")),
+    )
+    op.create_table(
+        "translations",
+        sa.Column("row_id", sa.Uuid(), nullable=False),
+        sa.Column(
+            "field",
+            sa.Enum(
+                "text",
+                "title",
+                "description",
+                "body",
+                name="sourcefield",
+                native_enum=False,
+                length=32,
+            ),
+            nullable=False,
+        ),
+        sa.Column("language", sa.Text(), nullable=False),
+        sa.Column(
+            "kind",
+            sa.Enum(
+                "message", "task", "wiki_page", name="sourcekind", native_enum=False, length=32
+            ),
+            nullable=False,
+        ),
+        sa.Column("source_hash", sa.Text(), nullable=False),
+        sa.Column(
+            "status",
+            sa.Enum(
+                "none",
+                "pending",
+                "translated",
+                "unavailable",
+                name="translationstatus",
+                native_enum=False,
+                length=32,
+            ),
+            nullable=False,
+        ),
+        sa.Column("text", sa.Text(), nullable=False),
+        sa.Column("search_tokens", postgresql.TSVECTOR(), nullable=False),
+        sa.Column("attempt_count", sa.Integer(), nullable=False),
+        sa.Column("next_attempt_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column(
+            "message_id",
+            sa.Uuid(),
+            sa.Computed("CASE WHEN kind = 'message' THEN row_id END", persisted=True),
+            nullable=True,
+        ),
+        sa.Column(
+            "task_id",
+            sa.Uuid(),
+            sa.Computed("CASE WHEN kind = 'task' THEN row_id END", persisted=True),
+            nullable=True,
+        ),
+        sa.Column(
+            "wiki_page_id",
+            sa.Uuid(),
+            sa.Computed("CASE WHEN kind = 'wiki_page' THEN row_id END", persisted=True),
+            nullable=True,
+        ),
+        sa.ForeignKeyConstraint(
+            ["message_id"],
+            ["messages.id"],
+            name=op.f("fk_translations_message_id"),
+            ondelete="CASCADE",
+        ),
+        sa.ForeignKeyConstraint(
+            ["task_id"], ["tasks.id"], name=op.f("fk_translations_task_id"), ondelete="CASCADE"
+        ),
+        sa.ForeignKeyConstraint(
+            ["wiki_page_id"],
+            ["wiki_pages.id"],
+            name=op.f("fk_translations_wiki_page_id"),
+            ondelete="CASCADE",
+        ),
+        sa.PrimaryKeyConstraint("row_id", "field", "language", name=op.f("pk_translations")),
+    )
+    op.create_index(
+        op.f("ix_translations_kind_next_attempt_at"),
+        "translations",
+        ["kind", "next_attempt_at"],
+        unique=False,
+        postgresql_where=sa.text("next_attempt_at IS NOT NULL"),
+    )
+    op.create_index(
+        op.f("ix_translations_message_id"), "translations", ["message_id"], unique=False
+    )
+    op.create_index(
+        op.f("ix_translations_search_tokens"),
+        "translations",
+        ["search_tokens"],
+        unique=False,
+        postgresql_using="gin",
+    )
+    op.create_index(op.f("ix_translations_task_id"), "translations", ["task_id"], unique=False)
+    op.create_index(
+        op.f("ix_translations_wiki_page_id"), "translations", ["wiki_page_id"], unique=False
+    )
     op.create_foreign_key(
         op.f("fk_users_avatar_attachment_id"),
         "users",
@@ -371,6 +840,46 @@ def upgrade() -> None:
 
 def downgrade() -> None:
     op.drop_constraint(op.f("fk_users_avatar_attachment_id"), "users")
+    op.drop_index(op.f("ix_translations_wiki_page_id"), table_name="translations")
+    op.drop_index(op.f("ix_translations_task_id"), table_name="translations")
+    op.drop_index(
+        op.f("ix_translations_search_tokens"), table_name="translations", postgresql_using="gin"
+    )
+    op.drop_index(op.f("ix_translations_message_id"), table_name="translations")
+    op.drop_index(
+        op.f("ix_translations_kind_next_attempt_at"),
+        table_name="translations",
+        postgresql_where=sa.text("next_attempt_at IS NOT NULL"),
+    )
+    op.drop_table("translations")
+    op.drop_table("reactions")
+    op.drop_index(
+        "uq_notification_deliveries_due_soon",
+        table_name="notification_deliveries",
+        postgresql_where=sa.text("due_date IS NOT NULL"),
+    )
+    op.drop_index(
+        op.f("ix_notification_deliveries_user_id_sent_at_id"),
+        table_name="notification_deliveries",
+        postgresql_where=sa.text("sent_at IS NOT NULL"),
+    )
+    op.drop_index(
+        op.f("ix_notification_deliveries_message_id"), table_name="notification_deliveries"
+    )
+    op.drop_index(
+        op.f("ix_notification_deliveries_conversation_id"), table_name="notification_deliveries"
+    )
+    op.drop_index(
+        op.f("ix_notification_deliveries_channel_next_attempt_at"),
+        table_name="notification_deliveries",
+        postgresql_where=sa.text("next_attempt_at IS NOT NULL"),
+    )
+    op.drop_table("notification_deliveries")
+    op.drop_index(
+        "ix_attachments_unattached",
+        table_name="attachments",
+        postgresql_where=sa.text("task_id IS NULL AND message_id IS NULL AND NOT is_avatar"),
+    )
     op.drop_index(op.f("ix_attachments_task_id"), table_name="attachments")
     op.drop_index(op.f("ix_attachments_message_id"), table_name="attachments")
     op.drop_table("attachments")
@@ -392,18 +901,25 @@ def downgrade() -> None:
     op.drop_table("messages")
     op.drop_index(op.f("ix_conversation_members_user_id"), table_name="conversation_members")
     op.drop_table("conversation_members")
+    op.drop_index(op.f("ix_wiki_task_links_task_id_source"), table_name="wiki_task_links")
+    op.drop_index(op.f("ix_wiki_task_links_page_id_source"), table_name="wiki_task_links")
+    op.drop_table("wiki_task_links")
     op.drop_index(op.f("ix_conversations_workspace_id"), table_name="conversations")
     op.drop_index(op.f("ix_conversations_project_id"), table_name="conversations")
     op.drop_table("conversations")
+    op.drop_table("wiki_revisions")
+    op.drop_index(op.f("ix_tasks_workspace_id_status_created_at_id"), table_name="tasks")
+    op.drop_index(op.f("ix_tasks_workspace_id_created_at_id"), table_name="tasks")
     op.drop_index(op.f("ix_tasks_search_tokens"), table_name="tasks", postgresql_using="gin")
     op.drop_index(op.f("ix_tasks_project_id_status_created_at_id"), table_name="tasks")
+    op.drop_index(op.f("ix_tasks_project_id_created_at_id"), table_name="tasks")
     op.drop_index(op.f("ix_tasks_due_date"), table_name="tasks")
     op.drop_index(op.f("ix_tasks_creator_id"), table_name="tasks")
     op.drop_index(op.f("ix_tasks_assignee_ids"), table_name="tasks", postgresql_using="gin")
     op.drop_table("tasks")
     op.drop_index(op.f("ix_project_members_user_id"), table_name="project_members")
     op.drop_table("project_members")
-    op.drop_index(op.f("ix_wiki_pages_workspace_id"), table_name="wiki_pages")
+    op.drop_index(op.f("ix_wiki_pages_workspace_id_updated_at_id"), table_name="wiki_pages")
     op.drop_index(
         op.f("ix_wiki_pages_search_tokens"), table_name="wiki_pages", postgresql_using="gin"
     )
@@ -412,7 +928,18 @@ def downgrade() -> None:
     op.drop_table("projects")
     op.drop_index(op.f("ix_memberships_workspace_id"), table_name="memberships")
     op.drop_table("memberships")
+    op.drop_index(op.f("ix_invitations_workspace_id"), table_name="invitations")
+    op.drop_index(op.f("ix_invitations_email_due_at"), table_name="invitations")
+    op.drop_table("invitations")
+    op.drop_table("device_tokens")
     op.drop_table("workspaces")
+    op.drop_table("telegram_link_codes")
+    op.drop_index(op.f("ix_password_resets_user_id"), table_name="password_resets")
+    op.drop_index(op.f("ix_password_resets_email_due_at"), table_name="password_resets")
+    op.drop_table("password_resets")
+    op.drop_table("notification_settings")
+    op.drop_table("notification_prefs")
     op.drop_index(op.f("ix_auth_sessions_user_id"), table_name="auth_sessions")
     op.drop_table("auth_sessions")
     op.drop_table("users")
+    op.drop_table("text_changes")
