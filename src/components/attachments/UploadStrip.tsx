@@ -1,0 +1,51 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ScrollView, View } from 'react-native';
+
+import { FieldError } from '@/components/ui/FieldError';
+import type { AttachmentUploads } from '@/hooks/attachments/useAttachmentUploads';
+import { useErrorMessages } from '@/hooks/common/useErrorMessages';
+
+import { useStyles } from './UploadStrip.styles';
+import { UploadTile } from './UploadTile';
+
+/** The composer's files, with the cause of the first failure beneath them. */
+export function UploadStrip({ uploads }: { uploads: AttachmentUploads }): ReactNode {
+  const { t } = useTranslation('attachments');
+  const styles = useStyles();
+  const { getErrorMessage } = useErrorMessages('attachments');
+  const failedUpload = uploads.items.find((upload) => upload.status === 'failed');
+
+  if (uploads.items.length === 0) {
+    return null;
+  }
+  return (
+    <View style={styles.strip}>
+      <ScrollView
+        contentContainerStyle={styles.tiles}
+        horizontal
+        keyboardShouldPersistTaps="handled"
+        showsHorizontalScrollIndicator={false}
+      >
+        {uploads.items.map((upload) => (
+          <UploadTile
+            key={upload.id}
+            onRemove={uploads.removeUpload}
+            onRetry={uploads.retryUpload}
+            upload={upload}
+          />
+        ))}
+      </ScrollView>
+      {failedUpload && (
+        <View style={styles.error}>
+          <FieldError
+            message={t('fileError', {
+              name: failedUpload.file.name,
+              reason: getErrorMessage(failedUpload.error),
+            })}
+          />
+        </View>
+      )}
+    </View>
+  );
+}
