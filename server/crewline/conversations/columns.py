@@ -50,12 +50,17 @@ MEMBER_IDS = func.array(
     .scalar_subquery()
 )
 
-OTHER_PERSON_NAME = (
-    select(User.display_name)
-    .join(OtherMember, OtherMember.user_id == User.id)
-    .where(OtherMember.conversation_id == Conversation.id, User.id != Membership.user_id)
+# These two apply only to a direct chat.
+OTHER_PERSON_ID = (
+    select(OtherMember.user_id)
+    .where(
+        OtherMember.conversation_id == Conversation.id, OtherMember.user_id != Membership.user_id
+    )
     .correlate(Conversation, Membership)
     .scalar_subquery()
+)
+OTHER_PERSON_NAME = (
+    select(User.display_name).where(User.id == OTHER_PERSON_ID).correlate_except(User).scalar_subquery()
 )
 # Needs `Project` joined. A task thread takes its title from the task instead.
 CHAT_TITLE = case(
