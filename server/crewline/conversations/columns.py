@@ -60,7 +60,10 @@ OTHER_PERSON_ID = (
     .scalar_subquery()
 )
 OTHER_PERSON_NAME = (
-    select(User.display_name).where(User.id == OTHER_PERSON_ID).correlate_except(User).scalar_subquery()
+    select(User.display_name)
+    .where(User.id == OTHER_PERSON_ID)
+    .correlate_except(User)
+    .scalar_subquery()
 )
 # Needs `Project` joined. A task thread takes its title from the task instead.
 CHAT_TITLE = case(

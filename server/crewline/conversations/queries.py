@@ -1,23 +1,28 @@
-from collections.abc import Collection, Sequence
-from typing import Any
+from collections.abc import Collection
 from uuid import UUID
 
-from sqlalchemy import Row, bindparam, func, select
+from sqlalchemy import and_, bindparam, func, select
 from sqlalchemy.orm import Session
 
 from crewline.authorization.actor import Actor
-from crewline.authorization.conversations import CONVERSATION_ACCESS, can_manage_group
+from crewline.authorization.conversations import CONVERSATION_ACCESS
 from crewline.conversations import columns
+from crewline.conversations.builder import build_conversations
 from crewline.conversations.schemas import ConversationRead, InboxFilter, UnreadConversations
 from crewline.core.errors import NotFoundError
 from crewline.core.pagination import Page, PageRequest, apply_keyset, build_page
+from crewline.messages.previews import PREVIEW_BUNDLE
 from crewline.models.account import User
 from crewline.models.conversation import Conversation, ConversationKind, ConversationMember
+from crewline.models.message import Message
 from crewline.models.project import Project
 from crewline.models.task import Task
 from crewline.models.workspace import Membership
 
-ConversationRow = Row[*tuple[Any, ...]]
+IS_LAST_MESSAGE = and_(
+    Message.conversation_id == Conversation.id,
+    Message.sequence_number == Conversation.last_sequence_number,
+)
 
 # One row per conversation and viewer. Filtered by user it is an Inbox; filtered by conversation
 # it gives each recipient of an event their own row.
@@ -35,18 +40,22 @@ CONVERSATION_ROWS = (
         ConversationMember.is_pinned,
         ConversationMember.is_muted,
         Task.status.label("task_status"),
+        Task.creator_id.label("task_creator_id"),
+        Task.original_language.label("task_language"),
         Project.name.label("project_name"),
         Project.archived.label("is_archived"),
         func.coalesce(Task.title, columns.CHAT_TITLE).label("title"),
         columns.MEMBER_IDS.label("member_ids"),
         columns.UNREAD_COUNT.label("unread_count"),
         columns.IS_VISIBLE_TO_CLIENT.label("is_visible_to_client"),
+        PREVIEW_BUNDLE,
     )
     .select_from(Conversation)
     .join(Membership, CONVERSATION_ACCESS)
     .outerjoin(ConversationMember, columns.IS_VIEWER_MEMBER_ROW)
     .outerjoin(Task, Task.id == Conversation.task_id)
     .outerjoin(Project, Project.id == Conversation.project_id)
+    .outerjoin(Message, IS_LAST_MESSAGE)
 )
 CONVERSATION_STATEMENT = CONVERSATION_ROWS.where(
     Membership.user_id == bindparam("user_id"), Conversation.id == bindparam("conversation_id")
@@ -78,39 +87,6 @@ UNREAD_CONVERSATIONS_STATEMENT = (
         columns.UNREAD_MESSAGES.exists(),
     )
 )
-
-
-def build_conversation(viewer: Actor, row: ConversationRow) -> ConversationRead:
-    is_member = row.last_read_sequence_number is not None
-    return ConversationRead(
-        id=row.id,
-        kind=row.kind,
-        title=row.title,
-        name=row.name,
-        task_id=row.task_id,
-        task_status=row.task_status,
-        project_id=row.project_id,
-        project_name=row.project_name,
-        member_ids=row.member_ids,
-        last_message_at=row.last_message_at,
-        last_sequence_number=row.last_sequence_number,
-        last_read_sequence_number=(
-            row.last_read_sequence_number if is_member else row.last_sequence_number
-        ),
-        unread_count=row.unread_count,
-        is_member=is_member,
-        is_pinned=bool(row.is_pinned),
-        is_muted=bool(row.is_muted),
-        is_visible_to_client=row.is_visible_to_client,
-        can_post=not row.is_archived,
-        can_manage=can_manage_group(viewer, row.kind, row.creator_id),
-    )
-
-
-def build_conversations(
-    session: Session, viewer_rows: Sequence[tuple[Actor, ConversationRow]]
-) -> list[ConversationRead]:
-    return [build_conversation(viewer, row) for viewer, row in viewer_rows]
 
 
 def list_conversations(

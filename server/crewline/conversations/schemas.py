@@ -6,11 +6,12 @@ from uuid import UUID
 from pydantic import Field, StringConstraints
 
 from crewline.core.schemas import InputSchema, Schema
+from crewline.messages.schemas import MAX_SEQUENCE_NUMBER, MessagePreview
 from crewline.models.conversation import ConversationKind
 from crewline.models.task import TaskStatus
+from crewline.models.translation import TranslationStatus
 
 MAX_MEMBERS_PER_REQUEST = 500
-MAX_SEQUENCE_NUMBER = 2**31 - 1
 
 GroupName = Annotated[str, StringConstraints(min_length=1, max_length=60)]
 MemberIds = Annotated[list[UUID], Field(min_length=1, max_length=MAX_MEMBERS_PER_REQUEST)]
@@ -59,6 +60,9 @@ class ConversationRead(Schema):
     project_id: UUID | None
     project_name: str | None
     member_ids: list[UUID]
+    last_message: MessagePreview | None
+    # Of the title and the preview together; "pending" while either one is.
+    translation_status: TranslationStatus
     last_message_at: datetime
     last_sequence_number: int
     last_read_sequence_number: int

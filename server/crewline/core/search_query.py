@@ -5,6 +5,11 @@ from sqlalchemy.orm import QueryableAttribute
 from crewline.core.search_tokens import build_search_tokens
 
 
+def format_prefix_query(tokens: list[str]) -> str:
+    """Return tsquery text. A token holds only letters and digits, so it needs no escaping."""
+    return " & ".join(f"'{token}':*" for token in tokens)
+
+
 def match_search_text(
     search_tokens: QueryableAttribute[list[str]], search_text: str
 ) -> ColumnElement[bool]:
@@ -12,6 +17,4 @@ def match_search_text(
     words = build_search_tokens(search_text)
     if not words:
         return false()
-    # A token holds only letters and digits, so it needs no escaping.
-    query = " & ".join(f"'{word}':*" for word in words)
-    return search_tokens.bool_op("@@")(cast(query, TSQUERY))
+    return search_tokens.bool_op("@@")(cast(format_prefix_query(words), TSQUERY))

@@ -9,6 +9,7 @@ from sqlalchemy.orm import Session
 
 from crewline.authorization.actor import Actor
 from crewline.core.pagination import Page, PageRequest, build_page, decode_cursor
+from crewline.core.search_query import format_prefix_query
 from crewline.core.search_tokens import build_search_tokens
 from crewline.search import results, statements
 from crewline.search.highlights import Highlighter
@@ -52,8 +53,7 @@ class Search:
         parameters = {
             "user_id": self.actor.user_id,
             "language": self.actor.read_language,
-            # A token holds only letters and digits, so it cannot contain a tsquery operator.
-            "text_query": " & ".join(f"'{token}':*" for token in self.tokens),
+            "text_query": format_prefix_query(self.tokens),
             "before_timestamp": before[0],
             "before_id": before[1],
             "limit": limit,
@@ -102,6 +102,8 @@ def search_workspace(
         remaining_count = page.limit + 1 - len(matches)
         if remaining_count > 0 and only_kind in (None, kind):
             limit = min(remaining_count, limit_per_kind or remaining_count)
-            matches.extend(results.Match(kind, row) for row in search.find_rows(kind, before, limit))
+            matches.extend(
+                results.Match(kind, row) for row in search.find_rows(kind, before, limit)
+            )
     items = search.build_results(matches)
     return build_page(items, page, lambda item: (item.kind, item.timestamp, item.id))
