@@ -2,12 +2,14 @@ from typing import Annotated
 from uuid import UUID
 from zoneinfo import available_timezones
 
-from pydantic import AfterValidator, StringConstraints
+from pydantic import AfterValidator, EmailStr, StringConstraints
 from pydantic_core import PydanticCustomError
 
 from crewline.core.schemas import InputSchema, LanguageCode, Schema
 from crewline.models.workspace import Role
 
+MAX_DISPLAY_NAME_LENGTH = 80
+MIN_PASSWORD_LENGTH = 10
 MAX_PASSWORD_LENGTH = 256
 TIME_ZONE_NAMES = available_timezones()
 
@@ -18,14 +20,45 @@ def check_time_zone(name: str) -> str:
     return name
 
 
-DisplayName = Annotated[str, StringConstraints(min_length=1, max_length=80)]
+def check_password_length(password: str) -> str:
+    if len(password) < MIN_PASSWORD_LENGTH:
+        message = "Password has fewer than {min_length} characters"
+        raise PydanticCustomError(
+            "password_too_short", message, {"min_length": MIN_PASSWORD_LENGTH}
+        )
+    return password
+
+
+DisplayName = Annotated[str, StringConstraints(min_length=1, max_length=MAX_DISPLAY_NAME_LENGTH)]
+EmailAddress = Annotated[EmailStr, AfterValidator(str.lower)]
 TimeZoneName = Annotated[str, AfterValidator(check_time_zone)]
 Password = Annotated[str, StringConstraints(strip_whitespace=False, max_length=MAX_PASSWORD_LENGTH)]
+NewPassword = Annotated[Password, AfterValidator(check_password_length)]
+
+
+class AccountCreate(InputSchema):
+    email: EmailAddress
+    display_name: DisplayName
+    language: LanguageCode
+    password: NewPassword
 
 
 class SignInRequest(InputSchema):
     email: Annotated[str, StringConstraints(to_lower=True, max_length=320)]
     password: Password
+
+
+class PasswordChange(InputSchema):
+    current_password: Password
+    new_password: NewPassword
+
+
+class PasswordResetRequest(InputSchema):
+    email: EmailAddress
+
+
+class NewPasswordForm(InputSchema):
+    password: NewPassword
 
 
 class ProfileUpdate(InputSchema):

@@ -41,6 +41,16 @@ def count_attempt(limit: RateLimitItem, *key_parts: str) -> None:
         raise RateLimitError(str(limit))
 
 
+def check_attempts(limit: RateLimitItem, *key_parts: str) -> None:
+    """Refuse when `limit` is used up, without counting an attempt."""
+    try:
+        has_attempts_left = get_shared_limiter().test(limit, *key_parts)
+    except RedisError:
+        has_attempts_left = outage_limiter.test(limit, *key_parts)
+    if not has_attempts_left:
+        raise RateLimitError(str(limit))
+
+
 def clear_attempts(limit: RateLimitItem, *key_parts: str) -> None:
     try:
         get_shared_limiter().clear(limit, *key_parts)

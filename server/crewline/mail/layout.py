@@ -20,6 +20,10 @@ class EmailContent:
     footer: str
 
 
+# The recipient's address and the content.
+AddressedEmail = tuple[str, EmailContent]
+
+
 def render_text(content: EmailContent) -> str:
     action = f"{content.action_label}:\n{content.action_url}"
     return "\n\n".join([content.heading, *content.paragraphs, action, content.footer]) + "\n"

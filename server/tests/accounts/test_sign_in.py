@@ -3,13 +3,9 @@ import pytest
 from crewline.core.database import begin_transaction
 from dev.loopback import wait_until
 from dev.workspace_rows import insert_user
-from tests.support.team_fixtures import PASSWORD
+from tests.workspaces.steps import sign_in
 
 CYRILLIC_PASSWORD = "ж" * 40
-
-
-def sign_in(api, email, password=PASSWORD):
-    return api.post("/auth/login", json={"email": email, "password": password})
 
 
 @pytest.fixture
