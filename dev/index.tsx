@@ -4,6 +4,7 @@ import type { ReactNode } from 'react';
 
 import { App } from '@/app/App';
 import { registerBackgroundHandlers } from '@/app/backgroundHandlers';
+import { createServerPushGateway } from '@/services/serverPushGateway';
 
 import { createFakeDeviceAdapters, exposeFakes } from './device/fakeDeviceAdapters';
 
@@ -17,6 +18,9 @@ function getDefaultServerUrl(): string {
 }
 
 const deviceAdapters = createFakeDeviceAdapters();
+// The production gateway needs only the server, so it runs here too.
+deviceAdapters.createPushGateway = (socketClient) =>
+  deviceAdapters.pushGateway.combineWith(createServerPushGateway(socketClient));
 exposeFakes(deviceAdapters);
 registerBackgroundHandlers(deviceAdapters);
 

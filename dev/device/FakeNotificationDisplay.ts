@@ -41,6 +41,10 @@ export class FakeNotificationDisplay implements NotificationDisplay {
     }
   };
 
+  cancelNotification = async (notificationId: string): Promise<void> => {
+    this.removeNotifications(({ id }) => id === notificationId);
+  };
+
   cancelConversationNotifications = async (conversationId: string): Promise<void> => {
     this.removeNotifications((notification) => notification.conversationId === conversationId);
   };

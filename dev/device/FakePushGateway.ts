@@ -18,4 +18,15 @@ export class FakePushGateway implements PushGateway {
   fireNotification(notification: LocalNotification): void {
     this.handlers.forEach((handler) => handler(notification));
   }
+
+  /** Returns a gateway that delivers both the notifications of `gateway` and the fired ones. */
+  combineWith(gateway: PushGateway): PushGateway {
+    return {
+      register: () => gateway.register(),
+      onNotification: (handler) => {
+        const subscriptions = [gateway.onNotification(handler), this.onNotification(handler)];
+        return () => subscriptions.forEach((unsubscribe) => unsubscribe());
+      },
+    };
+  }
 }

@@ -9,6 +9,7 @@ import { FakeImageViewer } from './FakeImageViewer';
 import { FakeLinkSharer } from './FakeLinkSharer';
 import { FakeNotificationDisplay } from './FakeNotificationDisplay';
 import { FakePhotoSaver } from './FakePhotoSaver';
+import { FakePushGateway } from './FakePushGateway';
 import { FakeTimePicker } from './FakeTimePicker';
 import { FakeTokenStorage } from './FakeTokenStorage';
 
@@ -20,6 +21,7 @@ export interface FakeDeviceAdapters extends DeviceAdapters {
   linkSharer: FakeLinkSharer;
   notificationDisplay: FakeNotificationDisplay;
   backgroundTask: FakeBackgroundTask;
+  pushGateway: FakePushGateway;
 }
 
 declare global {
@@ -28,6 +30,7 @@ declare global {
 }
 
 export function createFakeDeviceAdapters(): FakeDeviceAdapters {
+  const pushGateway = new FakePushGateway();
   return {
     tokenStorage: new FakeTokenStorage(),
     attachmentPicker: new FakeAttachmentPicker(),
@@ -43,6 +46,8 @@ export function createFakeDeviceAdapters(): FakeDeviceAdapters {
     },
     notificationDisplay: new FakeNotificationDisplay(),
     backgroundTask: new FakeBackgroundTask(),
+    pushGateway,
+    createPushGateway: () => pushGateway,
   };
 }
 

@@ -7,6 +7,7 @@ import type { ImageViewerComponent } from './imageViewer';
 import type { LinkSharer } from './linkSharer';
 import type { NotificationDisplay } from './notificationDisplay';
 import type { PhotoSaver } from './photoSaver';
+import type { PushGatewayFactory } from './pushGateway';
 import type { TokenStorage } from './tokenStorage';
 
 /** The device capabilities that an entry point hands to the app. */
@@ -21,4 +22,5 @@ export interface DeviceAdapters {
   dateTimePicker: DateTimePicker;
   notificationDisplay: NotificationDisplay;
   backgroundTask: BackgroundTask;
+  createPushGateway: PushGatewayFactory;
 }

@@ -32,6 +32,7 @@ export interface NotificationDisplay {
   createChannels(channels: NotificationChannel[]): Promise<void>;
   /** `accentColor` tints the icon on Android. */
   displayNotification(notification: LocalNotification, accentColor: string): Promise<void>;
+  cancelNotification(notificationId: string): Promise<void>;
   cancelConversationNotifications(conversationId: string): Promise<void>;
   cancelAllNotifications(): Promise<void>;
   /** Sets the iOS icon badge. Android launchers count the displayed notifications instead. */

@@ -1,3 +1,5 @@
+import type { SocketClient } from '@/api/socketClient';
+
 import type { LocalNotification } from './notificationDisplay';
 
 export interface PushGateway {
@@ -6,3 +8,6 @@ export interface PushGateway {
   /** Returns the unsubscribe function. */
   onNotification(handler: (notification: LocalNotification) => void): () => void;
 }
+
+/** Called once per session. */
+export type PushGatewayFactory = (socketClient: SocketClient) => PushGateway;

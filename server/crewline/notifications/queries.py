@@ -6,7 +6,7 @@ from sqlalchemy.orm import Session
 
 from crewline.authorization.actor import Actor
 from crewline.core.pagination import Page, PageRequest, apply_keyset, build_page
-from crewline.models.account import User
+from crewline.models.account import AuthSession, User
 from crewline.models.notification import (
     DEFAULT_QUIET_HOURS_END,
     DEFAULT_QUIET_HOURS_START,
@@ -91,13 +91,17 @@ def build_notification(content: Content) -> NotificationRead:
     )
 
 
+def get_sign_in_time(session: Session, auth_session_id: UUID) -> datetime:
+    return session.get_one(AuthSession, auth_session_id).created_at
+
+
 def list_notifications(
-    session: Session, actor: Actor, sent_after: datetime | None, page: PageRequest
+    session: Session, actor: Actor, sent_after: datetime, page: PageRequest
 ) -> Page[NotificationRead]:
     statement = VISIBLE_DELIVERY_ROWS.where(
         Delivery.user_id == actor.user_id,
         Delivery.channel == NotificationChannel.PUSH,
-        Delivery.sent_at > sent_after if sent_after else Delivery.sent_at.is_not(None),
+        Delivery.sent_at > sent_after,
     )
     statement = apply_keyset(statement, [Delivery.sent_at, Delivery.id], page, descending=True)
     rows = [DeliveryRow(*row) for row in session.execute(statement)]

@@ -31,11 +31,14 @@ def list_notifications(
     sent_after: Annotated[
         AwareDatetime | None, Query(alias="sentAfter", ge=MIN_TIMESTAMP, le=MAX_TIMESTAMP)
     ] = None,
+    since_sign_in: Annotated[bool, Query(alias="sinceSignIn")] = False,
 ) -> Page[NotificationRead]:
     """The caller's push notifications, newest first."""
     with begin_member_transaction(token) as (session, actor):
-        sent_after_utc = sent_after.astimezone(UTC) if sent_after else None
-        return queries.list_notifications(session, actor, sent_after_utc, page)
+        start_time = (sent_after or MIN_TIMESTAMP).astimezone(UTC)
+        if since_sign_in:
+            start_time = max(start_time, queries.get_sign_in_time(session, token.auth_session_id))
+        return queries.list_notifications(session, actor, start_time, page)
 
 
 @router.get("/prefs")

@@ -13,7 +13,7 @@ import { createNativeNotificationDisplay } from './nativeNotificationDisplay';
 import { nativePhotoSaver } from './nativePhotoSaver';
 import { nativeTokenStorage } from './nativeTokenStorage';
 
-export const nativeDeviceAdapters: DeviceAdapters = {
+export const nativeDeviceAdapters: Omit<DeviceAdapters, 'createPushGateway'> = {
   tokenStorage: nativeTokenStorage,
   attachmentPicker: nativeAttachmentPicker,
   fileCache: nativeFileCache,

@@ -8,7 +8,7 @@ import { Linking, Platform } from 'react-native';
 
 import type { NotificationDisplay } from '../notificationDisplay';
 import { NotificationTapRelay } from '../notificationTapRelay';
-import { buildGroupSummary, buildNotification } from './notifeeNotification';
+import { buildGroupSummary, buildNotification, getGroupSummaryId } from './notifeeNotification';
 import { getPermission, requestPermission } from './notificationPermission';
 
 export function createNativeNotificationDisplay(): NotificationDisplay {
@@ -55,6 +55,27 @@ export function createNativeNotificationDisplay(): NotificationDisplay {
       await notifee.displayNotification(notification);
       if (Platform.OS === 'android' && conversationId !== null) {
         await notifee.displayNotification(buildGroupSummary(notification, conversationId));
+      }
+    },
+
+    async cancelNotification(notificationId) {
+      const displayedNotifications = await notifee.getDisplayedNotifications();
+      const target = displayedNotifications.find(({ id }) => id === notificationId);
+      const conversationId = target?.notification.data?.conversationId;
+      await notifee.cancelDisplayedNotification(notificationId);
+      if (typeof conversationId !== 'string') {
+        return;
+      }
+      // A summary without members would show the cancelled text by itself.
+      const summaryId = getGroupSummaryId(conversationId);
+      const hasOtherMember = displayedNotifications.some(
+        ({ id, notification }) =>
+          notification.data?.conversationId === conversationId &&
+          id !== notificationId &&
+          id !== summaryId,
+      );
+      if (!hasOtherMember) {
+        await notifee.cancelDisplayedNotification(summaryId);
       }
     },
 

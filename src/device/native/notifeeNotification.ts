@@ -53,11 +53,15 @@ export function buildNotification(
   };
 }
 
+export function getGroupSummaryId(conversationId: string): string {
+  return `conversation:${conversationId}`;
+}
+
 /** Android shows a group only under a summary; this one repeats the group's newest member. */
 export function buildGroupSummary(member: Notification, conversationId: string): Notification {
   return {
     ...member,
-    id: `conversation:${conversationId}`,
+    id: getGroupSummaryId(conversationId),
     android: { ...member.android, groupSummary: true },
   };
 }

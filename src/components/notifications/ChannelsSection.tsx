@@ -1,0 +1,101 @@
+import Bell from 'lucide-react-native/icons/bell';
+import Mail from 'lucide-react-native/icons/mail';
+import Send from 'lucide-react-native/icons/send';
+import Unlink from 'lucide-react-native/icons/unlink';
+import { type ReactNode, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { Badge } from '@/components/ui/Badge';
+import { useConfirm } from '@/components/ui/ConfirmProvider';
+import { FormRow } from '@/components/ui/FormRow';
+import { RowGroup } from '@/components/ui/RowGroup';
+import { SwitchRow } from '@/components/ui/SwitchRow';
+import { useIsOnline } from '@/contexts/ConnectionContext';
+import { useDisconnectTelegram, useUpdatePreferences } from '@/hooks/notifications/usePreferences';
+import { useTelegramLink } from '@/hooks/notifications/useTelegramLink';
+import type { Channel, Preferences } from '@/services/notifications.service';
+
+import { TelegramLinkSheet } from './TelegramLinkSheet';
+
+const CHANNEL_ICONS = { push: Bell, email: Mail, telegram: Send };
+
+export function ChannelsSection({ preferences }: { preferences: Preferences }): ReactNode {
+  const { t } = useTranslation('notifications');
+  const isOnline = useIsOnline();
+  const confirm = useConfirm();
+  const updatePreferences = useUpdatePreferences();
+  const disconnectTelegram = useDisconnectTelegram();
+  const telegramLink = useTelegramLink();
+  const [isLinkSheetOpen, setIsLinkSheetOpen] = useState(false);
+  const { channels, availableChannels, isTelegramConnected } = preferences;
+  const hasTelegram = availableChannels.includes('telegram');
+
+  function getRowProps(channel: Channel) {
+    const isAvailable = availableChannels.includes(channel);
+    return {
+      label: t(`channels.${channel}`),
+      icon: CHANNEL_ICONS[channel],
+      description: isAvailable ? undefined : t('channels.unavailable'),
+      value: isAvailable && channels[channel],
+      disabled: !isAvailable || !isOnline,
+      onValueChange: (isOn: boolean) => updatePreferences({ channels: { [channel]: isOn } }),
+    };
+  }
+
+  function startLinking(): void {
+    telegramLink.requestLink();
+    setIsLinkSheetOpen(true);
+    if (!channels.telegram) {
+      updatePreferences({ channels: { telegram: true } });
+    }
+  }
+
+  async function confirmDisconnect(): Promise<void> {
+    const isConfirmed = await confirm({
+      title: t('telegram.disconnectTitle'),
+      message: t('telegram.disconnectMessage'),
+      confirmLabel: t('telegram.disconnectConfirm'),
+      isDestructive: true,
+    });
+    if (isConfirmed) {
+      disconnectTelegram();
+    }
+  }
+
+  return (
+    <>
+      <RowGroup title={t('channels.title')}>
+        <SwitchRow {...getRowProps('push')} />
+        <SwitchRow {...getRowProps('email')} />
+        {hasTelegram && !isTelegramConnected ? (
+          <SwitchRow
+            {...getRowProps('telegram')}
+            description={t('telegram.notConnected')}
+            onValueChange={startLinking}
+            value={false}
+          />
+        ) : (
+          <SwitchRow
+            {...getRowProps('telegram')}
+            accessory={hasTelegram && <Badge label={t('telegram.connected')} tone="green" />}
+          />
+        )}
+        {hasTelegram && isTelegramConnected && (
+          <FormRow
+            disabled={!isOnline}
+            icon={Unlink}
+            isDestructive
+            label={t('telegram.disconnect')}
+            onPress={() => void confirmDisconnect()}
+          />
+        )}
+      </RowGroup>
+      <TelegramLinkSheet
+        {...telegramLink}
+        isConnected={isTelegramConnected}
+        isOpen={isLinkSheetOpen}
+        onClose={() => setIsLinkSheetOpen(false)}
+      />
+    </>
+  );
+}
