@@ -8,7 +8,7 @@ from tests.workspaces.steps import sign_in
 NEW_PASSWORD = "a brand new password"
 
 
-def run_command(name, **options):
+def run_command(name, /, **options):
     return CliRunner().invoke(cli, [name, *(f"--{key}={value}" for key, value in options.items())])
 
 
