@@ -44,7 +44,11 @@ class Translation(Base):
     __tablename__ = "translations"
     __table_args__ = (
         Index(
-            None, "kind", "next_attempt_at", postgresql_where=text("next_attempt_at IS NOT NULL")
+            None,
+            "kind",
+            "attempt_count",
+            "next_attempt_at",
+            postgresql_where=text("next_attempt_at IS NOT NULL"),
         ),
         Index(None, "search_tokens", postgresql_using="gin"),
     )
@@ -75,5 +79,5 @@ class TextChange(Base):
 
     id: Mapped[PrimaryKey]
     kind: Mapped[SourceKind]
-    row_id: Mapped[UUID]
+    row_id: Mapped[UUID] = mapped_column(index=True)
     created_at: Mapped[Timestamp]

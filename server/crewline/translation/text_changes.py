@@ -1,0 +1,76 @@
+"""Detects the language of new and edited text, and queues a message's project-language copy."""
+
+import structlog
+from sqlalchemy import delete, select
+from sqlalchemy.orm import Session
+
+from crewline.core.database import begin_transaction
+from crewline.models.message import Message
+from crewline.models.translation import SourceField, SourceKind, TextChange
+from crewline.translation.engines.base import (
+    EngineError,
+    EngineUnavailableError,
+    TranslationEngine,
+)
+from crewline.translation.events import publish_rows
+from crewline.translation.placeholders import remove_verbatim_text
+from crewline.translation.results import get_project_language
+from crewline.translation.service import delete_translations
+from crewline.translation.sources import SourceText, load_source_texts, lock_source_row
+from crewline.translation.work_queue import BATCH_SIZES, add_translations
+
+logger = structlog.get_logger(__name__)
+
+# Detectors are confidently wrong on shorter text, such as "ok" or "Fix login".
+MIN_DETECTION_LETTER_COUNT = 40
+MIN_DETECTION_CONFIDENCE_PERCENT = 90
+MAX_DETECTION_SAMPLE_LENGTH = 1000
+
+
+def process_text_changes(engine: TranslationEngine, kind: SourceKind) -> None:
+    with begin_transaction() as session:
+        changes = session.scalars(
+            select(TextChange)
+            .where(TextChange.kind == kind)
+            .order_by(TextChange.created_at)
+            .limit(BATCH_SIZES[kind])
+        ).all()
+        sources = load_source_texts(session, kind, {change.row_id for change in changes})
+    for change in changes:
+        row_sources = [source for source in sources.values() if source.row_id == change.row_id]
+        language = detect_language(engine, " ".join(source.text for source in row_sources))
+        with begin_transaction() as session:
+            if row_sources:
+                longest_source = max(row_sources, key=lambda source: len(source.text))
+                apply_source_language(session, longest_source, language or longest_source.language)
+            session.execute(delete(TextChange).where(TextChange.id == change.id))
+
+
+def detect_language(engine: TranslationEngine, text: str) -> str | None:
+    """Return a language only if it is certain enough to overrule the author's."""
+    sample = remove_verbatim_text(text)[:MAX_DETECTION_SAMPLE_LENGTH]
+    if sum(character.isalpha() for character in sample) < MIN_DETECTION_LETTER_COUNT:
+        return None
+    try:
+        detection = engine.detect_language(sample)
+    except EngineUnavailableError:
+        raise
+    except EngineError as error:
+        # A text on which detection fails must not block the changes queued after it.
+        logger.warning("language_not_detected", reason=str(error))
+        return None
+    if detection and detection.confidence_percent >= MIN_DETECTION_CONFIDENCE_PERCENT:
+        return detection.language
+    return None
+
+
+def apply_source_language(session: Session, source: SourceText, language: str) -> None:
+    row = lock_source_row(session, source)
+    if row is None:
+        return
+    if language != row.original_language:
+        row.original_language = language
+        delete_translations(session, row.id)
+        publish_rows(session, source.kind, [row.id])
+    if isinstance(row, Message) and (project_language := get_project_language(session, row)):
+        add_translations(session, source.kind, [(row.id, SourceField.TEXT, project_language)])
