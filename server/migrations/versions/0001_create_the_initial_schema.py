@@ -92,8 +92,9 @@ def upgrade() -> None:
         sa.Column("user_id", sa.Uuid(), nullable=False),
         sa.Column("disabled_channels", postgresql.ARRAY(sa.Text()), nullable=False),
         sa.Column("disabled_topics", postgresql.ARRAY(sa.Text()), nullable=False),
-        sa.Column("quiet_hours_start", sa.Time(), nullable=True),
-        sa.Column("quiet_hours_end", sa.Time(), nullable=True),
+        sa.Column("has_quiet_hours", sa.Boolean(), nullable=False),
+        sa.Column("quiet_hours_start", sa.Time(), nullable=False),
+        sa.Column("quiet_hours_end", sa.Time(), nullable=False),
         sa.ForeignKeyConstraint(
             ["user_id"], ["users.id"], name=op.f("fk_notification_settings_user_id")
         ),
@@ -239,7 +240,6 @@ def upgrade() -> None:
         sa.Column("original_language", sa.Text(), nullable=False),
         sa.Column("headings", postgresql.JSONB(astext_type=sa.Text()), nullable=False),
         sa.Column("plain_text", sa.Text(), nullable=False),
-        sa.Column("excerpt", sa.Text(), nullable=False),
         sa.Column("search_tokens", postgresql.TSVECTOR(), nullable=False),
         sa.Column("revision_number", sa.Integer(), nullable=False),
         sa.Column("updated_by", sa.Uuid(), nullable=False),
@@ -660,6 +660,7 @@ def upgrade() -> None:
         sa.Column("due_date", sa.Date(), nullable=True),
         sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
         sa.Column("attempt_count", sa.Integer(), nullable=False),
+        sa.Column("translation_deadline", sa.DateTime(timezone=True), nullable=True),
         sa.Column("next_attempt_at", sa.DateTime(timezone=True), nullable=True),
         sa.Column("sent_at", sa.DateTime(timezone=True), nullable=True),
         sa.ForeignKeyConstraint(
