@@ -9,7 +9,7 @@ from crewline.wiki.task_links import TASK_LINK_PATTERN
 
 PATTERN_FLAGS = re.VERBOSE | re.DOTALL | re.IGNORECASE
 VERBATIM = rf"""
-      (?<!`)(?P<backticks>`++).+?(?<!`)(?P=backticks)(?!`)          # code
+      (?<!`)(?P<backticks>`++).{{1,10000}}?(?<!`)(?P=backticks)(?!`)  # code
     | {MENTION_TOKEN_PATTERN.pattern}
     | {TASK_LINK_PATTERN.pattern}
     | </?[a-z][^<>\n]*+>                                            # HTML tag or autolink

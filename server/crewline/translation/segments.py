@@ -23,7 +23,7 @@ MARKER = "\0"
 
 LINE_PREFIX = r"^[^\S\n]*+(?:(?:>|(?:[-+*]|\#{1,6}|\d{1,9}[.)])(?=\s))[^\S\n]*+)*+"
 # Line ends, list, quote and heading markers, and table cell borders.
-SEPARATOR_PATTERN = re.compile(rf"({LINE_PREFIX}|\n|\|)", re.MULTILINE)
+SEPARATOR_PATTERN = re.compile(rf"({LINE_PREFIX}|[\r\n|])", re.MULTILINE)
 # A run of text that ends at the end of the line, else at a sentence, else at a word.
 CHUNK = rf".{{1,{MAX_SEGMENT_LENGTH}}}"
 CHUNK_PATTERN = re.compile(rf"{CHUNK}\Z|{CHUNK}(?<=[.!?])(?=\s)|{CHUNK}(?=\s)|{CHUNK}")
@@ -70,7 +70,9 @@ class SegmentedText:
         if isinstance(part, str):
             return part
         text = part.restore(translations[part.text])
-        return BLOCK_MARKER_PATTERN.sub(r"\1\\", text) if self.is_markdown else text
+        if self.is_markdown and not BLOCK_MARKER_PATTERN.match(part.text):
+            return BLOCK_MARKER_PATTERN.sub(r"\1\\", text)
+        return text
 
 
 def split_markdown(text: str) -> Iterator[Segment | str]:
