@@ -11,7 +11,7 @@ from crewline.models.conversation import Conversation
 from crewline.models.message import Message
 from crewline.models.project import Project
 from crewline.models.translation import SourceField, Translation, TranslationStatus
-from crewline.translation.sources import lock_source_row
+from crewline.translation.sources import SourceText, lock_source_row
 from crewline.translation.work_queue import QueuedTranslation, match_keys
 from crewline.wiki.markdown import extract_plain_text
 
@@ -24,10 +24,19 @@ def get_project_language(session: Session, message: Message) -> str | None:
     )
 
 
-def build_translation_tokens(field: SourceField, text: str) -> list[str]:
-    return build_search_tokens(
-        extract_plain_text(text) if field is SourceField.BODY else remove_mentions(text)
+def build_result_values(source: SourceText, text: str) -> dict[str, object]:
+    """A translation that equals its source is cached with the status "none"."""
+    cached_text = "" if text == source.text else text
+    get_searchable_text = (
+        extract_plain_text if source.field is SourceField.BODY else remove_mentions
     )
+    return {
+        "source_hash": source.compute_hash(),
+        "status": TranslationStatus.TRANSLATED if cached_text else TranslationStatus.NONE,
+        "text": cached_text,
+        "search_tokens": build_search_tokens(get_searchable_text(cached_text)),
+        "next_attempt_at": None,
+    }
 
 
 def store_translation(session: Session, item: QueuedTranslation, text: str) -> None:
@@ -35,18 +44,8 @@ def store_translation(session: Session, item: QueuedTranslation, text: str) -> N
     row = lock_source_row(session, item.source)
     if row is None:
         return
-    is_changed = text != item.source.text
-    session.execute(
-        update(Translation)
-        .where(match_keys([item.key]))
-        .values(
-            source_hash=item.source.compute_hash(),
-            status=TranslationStatus.TRANSLATED if is_changed else TranslationStatus.NONE,
-            text=text if is_changed else "",
-            search_tokens=build_translation_tokens(item.source.field, text) if is_changed else [],
-            next_attempt_at=None,
-        )
-    )
+    values = build_result_values(item.source, text)
+    session.execute(update(Translation).where(match_keys([item.key])).values(values))
     if isinstance(row, Message) and item.language == get_project_language(session, row):
         row.stored_text = text
 

@@ -28,7 +28,7 @@ SEPARATOR_PATTERN = re.compile(rf"({LINE_PREFIX}|[\r\n|])", re.MULTILINE)
 CHUNK = rf".{{1,{MAX_SEGMENT_LENGTH}}}"
 CHUNK_PATTERN = re.compile(rf"{CHUNK}\Z|{CHUNK}(?<=[.!?])(?=\s)|{CHUNK}(?=\s)|{CHUNK}")
 # What would turn a translated paragraph into another block, such as the German date "1. Juni".
-BLOCK_MARKER_PATTERN = re.compile(r"^(\d{1,9}(?=[.)]\s)|(?=[-+*#]+\s|>))")
+BLOCK_MARKER_PATTERN = re.compile(r"^(\d{1,9}(?=[.)]\s)|(?=(?:[-+*]|#+)\s|>))")
 LINE_PATTERN = re.compile(r"[^\r\n]*(?:\r\n?|\n|\Z)")
 
 
