@@ -1,8 +1,8 @@
-from collections.abc import Collection, Mapping, Sequence
+from collections.abc import Collection, Sequence
 from typing import Any
 from uuid import UUID
 
-from sqlalchemy import Row, bindparam, select
+from sqlalchemy import ColumnElement, Row, bindparam, or_, select
 from sqlalchemy.orm import Session
 
 from crewline.authorization.actor import Actor, require_permission
@@ -16,13 +16,18 @@ from crewline.authorization.wiki import (
 )
 from crewline.core.errors import NotFoundError
 from crewline.core.pagination import Page, PageRequest, apply_keyset, build_page
+from crewline.core.search_query import match_search_text
 from crewline.models.task import Task
-from crewline.models.translation import SourceField
+from crewline.models.translation import SourceField, Translation
 from crewline.models.wiki import WikiPage, WikiRevision, WikiTaskLink
 from crewline.models.workspace import Membership
-from crewline.tasks.summary import TaskSummary, build_task_summary, localize_task_titles
-from crewline.translation.lookup import LocalizedText, combine_statuses, localize_texts
-from crewline.translation.scheduling import TranslationKey
+from crewline.tasks.summary import (
+    LocalizedTexts,
+    TaskSummary,
+    build_task_summary,
+    localize_task_titles,
+)
+from crewline.translation.lookup import combine_statuses, localize_texts
 from crewline.wiki.page_schemas import (
     WikiPageRead,
     WikiPageSummary,
@@ -34,7 +39,6 @@ from crewline.wiki.schemas import WikiHeading
 from crewline.wiki.task_links import find_task_ids, mask_task_links
 
 PageRow = Row[*tuple[Any, ...]]
-LocalizedTexts = Mapping[TranslationKey, LocalizedText]
 
 SUMMARIES_STATEMENT = select(
     WikiPage.id,
@@ -84,6 +88,17 @@ def build_page_summary(row: PageRow, viewer: Actor, texts: LocalizedTexts) -> Wi
         is_shared_with_client=row.is_shared and not viewer.is_client,
         updated_by=row.updated_by,
         updated_at=row.updated_at,
+    )
+
+
+def match_page_text(actor: Actor, search_text: str) -> ColumnElement[bool]:
+    """Match the original, or a cached translation into the actor's language."""
+    translated_page_ids = select(Translation.wiki_page_id).where(
+        Translation.language == actor.read_language,
+        match_search_text(Translation.search_tokens, search_text),
+    )
+    return or_(
+        match_search_text(WikiPage.search_tokens, search_text), WikiPage.id.in_(translated_page_ids)
     )
 
 
