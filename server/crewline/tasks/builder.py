@@ -25,6 +25,7 @@ from crewline.tasks.schemas import SourceMessage, TaskRead
 from crewline.tasks.transitions import list_allowed_statuses
 from crewline.translation.lookup import combine_statuses, localize_texts
 from crewline.translation.sources import list_source_texts
+from crewline.wiki.queries import get_task_links
 
 
 class TaskRow(NamedTuple):
@@ -66,6 +67,7 @@ class TaskBuilder:
         attachment_ids = [attachment_id for task in tasks for attachment_id in task.attachment_ids]
         self.texts = localize_texts(session, sources, languages)
         self.attachments = get_attachments(session, attachment_ids)
+        self.wiki_links = get_task_links(session, [task.id for task in tasks], languages)
         self.source_messages = get_source_messages(session, tasks, viewers)
 
     def build(self, row: TaskRow, viewer: Actor, *, is_following: bool) -> TaskRead:
@@ -97,7 +99,7 @@ class TaskBuilder:
                 for attachment_id in task.attachment_ids
                 if attachment_id in self.attachments
             ],
-            wiki_links=[],
+            wiki_links=self.wiki_links[task.id, viewer.read_language],
             source_message=self.source_messages.get((task.source_message_id, viewer.user_id)),
             comment_count=row.comment_count,
             is_following=is_following,

@@ -19,6 +19,7 @@ from crewline.models.task import Task
 from crewline.tasks.events import publish_task_removal
 from crewline.tasks.schemas import TaskRead
 from crewline.tasks.writing import lock_writable_thread, publish_change
+from crewline.wiki.events import publish_task_access_change
 
 RESTORE_PERIOD = timedelta(days=7)
 
@@ -31,6 +32,7 @@ def delete_task(session: Session, actor: Actor, task_id: UUID) -> None:
     task.deleted_at = task.updated_at = get_current_time()
     session.flush()
     publish_task_removal(session, task, thread.id, viewer_ids)
+    publish_task_access_change(session, task)
 
 
 def restore_task(session: Session, actor: Actor, task_id: UUID) -> TaskRead:
@@ -42,6 +44,7 @@ def restore_task(session: Session, actor: Actor, task_id: UUID) -> TaskRead:
     session.flush()
     remove_members_without_access(session, ConversationMember.conversation_id == thread.id)
     publish_conversation(session, thread.id)
+    publish_task_access_change(session, task)
     return publish_change(session, actor, task, thread)
 
 

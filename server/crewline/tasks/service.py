@@ -30,6 +30,7 @@ from crewline.core.clock import get_current_time
 from crewline.core.errors import ConflictError, InvalidFieldError, NotFoundError
 from crewline.core.search_tokens import build_search_tokens
 from crewline.messages.activity_schemas import AssigneesActivity, DueDateActivity, StatusActivity
+from crewline.messages.service import add_activity_entry
 from crewline.models.conversation import Conversation, ConversationMember
 from crewline.models.task import Task, TaskStatus
 from crewline.notifications.service import (
@@ -43,6 +44,8 @@ from crewline.tasks.schemas import TaskCreate, TaskRead, TaskUpdate
 from crewline.tasks.transitions import STATUS_TRANSITIONS
 from crewline.tasks.writing import lock_thread, lock_writable_thread, publish_change
 from crewline.translation.service import record_text_change
+from crewline.wiki.events import publish_task_access_change
+from crewline.wiki.service import set_task_links
 
 INSERT_TASK_STATEMENT = insert(Task).on_conflict_do_nothing().returning(Task)
 SEARCHED_FIELD_NAMES = {"title", "description", "tags"}
@@ -61,6 +64,8 @@ def create_task(session: Session, actor: Actor, body: TaskCreate) -> TaskRead:
     if body.source_message_id:
         check_source_message(session, actor, body.source_message_id)
     set_task_attachments(session, actor, task, [], body.attachment_ids)
+    if body.wiki_links:
+        set_task_links(session, actor, task, body.wiki_links)
 
     thread = create_task_thread(session, task)
     follower_ids = {actor.user_id, *task.assignee_ids}
@@ -139,14 +144,16 @@ def update_task(session: Session, actor: Actor, task_id: UUID, body: TaskUpdate)
 
     if "attachment_ids" in changes:
         set_task_attachments(session, actor, task, previous_attachment_ids, task.attachment_ids)
+    if has_wiki_links:
+        set_task_links(session, actor, task, body.wiki_links)
     if "title" in changes or "description" in changes:
         record_text_change(session, task)
     if set(task.assignee_ids) != set(previous_assignee_ids):
         record_reassignment(session, actor, task, thread, previous_assignee_ids)
     if "due_date" in changes:
-        pass
+        add_activity_entry(session, actor, thread, DueDateActivity(due_date=task.due_date))
     if "status" in changes:
-        pass
+        add_activity_entry(session, actor, thread, StatusActivity(status=task.status))
 
     response = publish_change(session, actor, task, thread, previous_assignee_ids)
     if added_assignee_ids:
@@ -192,8 +199,9 @@ def record_reassignment(
         publish_task_removal(session, task, thread.id, set(removed_ids) - viewer_ids)
     add_members(session, thread, added_ids)
     activity = AssigneesActivity(added_ids=added_ids, removed_ids=removed_ids)
-    pass
+    add_activity_entry(session, actor, thread, activity)
     publish_conversation(session, thread.id)
+    publish_task_access_change(session, task)
 
 
 def clear_assignments(
@@ -214,5 +222,5 @@ def clear_assignments(
         if task.status is not TaskStatus.DONE:
             thread, _ = lock_thread(session, task)
             activity = AssigneesActivity(added_ids=[], removed_ids=[user_id])
-            pass
+            add_activity_entry(session, actor, thread, activity)
         publish_task(session, task.id)
