@@ -1,5 +1,6 @@
 """Makes an image's upright display copy and thumbnail. The original is not kept."""
 
+import struct
 from io import BytesIO
 from math import sqrt
 from pathlib import PurePosixPath
@@ -21,7 +22,7 @@ Image.MAX_IMAGE_PIXELS = None
 # Android fails to draw much larger bitmaps.
 MAX_DISPLAY_PIXELS = 4096 * 4096
 MAX_DISPLAY_SIDE = 8192
-THUMBNAIL_SIZE = (720, 720)
+MAX_THUMBNAIL_SIDE = 720
 THUMBNAIL_MIME_TYPE = "image/webp"
 JPEG_QUALITY = 85
 
@@ -29,7 +30,7 @@ EXTENSIONS_BY_OUTPUT_FORMAT = {"JPEG": (".jpg", ".jpeg"), "PNG": (".png",)}
 IMAGE_EXTENSIONS = frozenset({".jpg", ".jpeg", ".png", ".heic", ".heif"})
 
 # `ImageOps.exif_transpose` also rewrites the EXIF block, which fails for malformed tags.
-TRANSPOSITIONS_BY_ORIENTATION = {
+TRANSPOSITIONS_BY_ORIENTATION: dict[object, Image.Transpose] = {
     2: Image.Transpose.FLIP_LEFT_RIGHT,
     3: Image.Transpose.ROTATE_180,
     4: Image.Transpose.FLIP_TOP_BOTTOM,
@@ -40,11 +41,11 @@ TRANSPOSITIONS_BY_ORIENTATION = {
 }
 
 
-def calculate_display_size(width: int, height: int) -> tuple[int, int]:
-    scale = min(
-        1, sqrt(MAX_DISPLAY_PIXELS / (width * height)), MAX_DISPLAY_SIDE / max(width, height)
-    )
-    return max(1, int(width * scale)), max(1, int(height * scale))
+def calculate_bounded_size(image: Image.Image, max_side: int) -> tuple[int, int]:
+    """Unlike `Image.thumbnail`, never round the short side of a narrow image to 0."""
+    width, height = image.size
+    scale = min(1, max_side / max(width, height), sqrt(MAX_DISPLAY_PIXELS / (width * height)))
+    return max(1, round(width * scale)), max(1, round(height * scale))
 
 
 def convert_to_rgb(image: Image.Image) -> Image.Image:
@@ -56,15 +57,24 @@ def convert_to_rgb(image: Image.Image) -> Image.Image:
     return image if image.mode == mode else image.convert(mode)
 
 
+def read_orientation(image: Image.Image) -> object:
+    try:
+        return image.getexif().get(ExifTags.Base.Orientation)
+    except (SyntaxError, ValueError, IndexError, struct.error):
+        # A malformed EXIF block does not make the pixels unusable.
+        return None
+
+
 def decode_image(file: ReceivedFile) -> tuple[Image.Image, str]:
     """Return the upright pixels at display size, and the format to encode them in."""
     source = Image.open(file.content, formats=("JPEG", "PNG", "HEIF"))
     if source.width * source.height > MAX_IMAGE_PIXELS:
         raise ImageTooLargeError(source.width, source.height)
-    display_size = calculate_display_size(source.width, source.height)
+    display_size = calculate_bounded_size(source, MAX_DISPLAY_SIDE)
     # Lets the JPEG decoder scale down while it reads.
     source.draft(None, display_size)
-    orientation = source.getexif().get(ExifTags.Base.Orientation, 1)
+    source.load()
+    orientation = read_orientation(source)
 
     image = convert_to_rgb(source).resize(display_size, reducing_gap=2)
     if orientation in TRANSPOSITIONS_BY_ORIENTATION:
@@ -96,16 +106,15 @@ def prepare_image(file: ReceivedFile) -> PreparedFile:
     except (OSError, SyntaxError, ValueError, EOFError, RuntimeError) as error:
         # Pillow and libheif report corrupt data with each of these.
         raise DamagedFileError from error
-    width, height = image.size
     display_copy = encode_image(image, output_format, quality=JPEG_QUALITY, compress_level=3)
-    image.thumbnail(THUMBNAIL_SIZE)
-    thumbnail = encode_image(image, "WEBP", method=2)
+    thumbnail_size = calculate_bounded_size(image, MAX_THUMBNAIL_SIDE)
+    thumbnail = encode_image(image.resize(thumbnail_size, reducing_gap=2), "WEBP", method=2)
     return PreparedFile(
         kind=AttachmentKind.IMAGE,
         file_name=match_extension(file, output_format),
         mime_type=Image.MIME[output_format],
         size_bytes=display_copy.getbuffer().nbytes,
         contents={FileVariant.FULL: display_copy, FileVariant.THUMBNAIL: thumbnail},
-        width=width,
-        height=height,
+        width=image.width,
+        height=image.height,
     )
