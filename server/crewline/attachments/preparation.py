@@ -11,8 +11,8 @@ from crewline.attachments.images import prepare_image
 from crewline.attachments.prepared_file import PreparedFile
 from crewline.attachments.upload_form import ReceivedFile
 
-# Bounds the memory of decoded images. Queued images wait on disk and hold no request thread.
-image_executor = ThreadPoolExecutor(max_workers=2, thread_name_prefix="images")
+# One image is decoded at a time, since the largest takes 1 GB. The others wait on disk.
+image_executor = ThreadPoolExecutor(max_workers=1, thread_name_prefix="images")
 
 
 async def prepare_file(file: ReceivedFile) -> PreparedFile:
