@@ -8,7 +8,7 @@ from crewline.mail.smtp import send_email
 from crewline.models.conversation import ConversationKind
 from crewline.models.notification import NotificationTopic
 from crewline.notifications.content import Content, catalogue
-from crewline.notifications.links import build_subject_path, build_web_url
+from crewline.notifications.links import build_web_url
 from crewline.notifications.telegram import client as telegram_client
 
 MAX_EMAIL_MESSAGE_COUNT = 20
@@ -31,7 +31,7 @@ def build_email(contents: Sequence[Content]) -> EmailContent:
         heading=heading,
         paragraphs=[content.body for content in contents[:MAX_EMAIL_MESSAGE_COUNT]],
         action_label=get_text("open_message" if row.message else "open_task"),
-        action_url=build_web_url(build_subject_path(row)),
+        action_url=build_web_url(row.delivery.id),
         footer=get_text("email_footer"),
     )
 
@@ -43,6 +43,6 @@ def send_notification_email(contents: Sequence[Content]) -> None:
 
 
 def send_telegram_message(content: Content) -> None:
-    url = build_web_url(build_subject_path(content.row))
+    url = build_web_url(content.row.delivery.id)
     if chat_id := content.row.recipient.telegram_chat_id:
         telegram_client.send_message(chat_id, f"{content.title}\n{content.body}\n\n{url}")

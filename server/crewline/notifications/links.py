@@ -1,24 +1,26 @@
 """Links that open the task or message of a notification."""
 
-from crewline.notifications.delivery_rows import DeliveryRow
+from uuid import UUID
+
+from crewline.models.conversation import Conversation
+from crewline.models.message import Message
 from crewline.settings import get_settings
 
+APP_URL_PREFIX = "crewline://"
 
-def build_subject_path(row: DeliveryRow) -> str:
-    conversation, message = row.conversation, row.message
+
+def build_app_url(conversation: Conversation, message: Message | None) -> str:
+    task_url = f"{APP_URL_PREFIX}tasks/{conversation.task_id}"
+    conversation_url = f"{APP_URL_PREFIX}conversations/{conversation.id}"
     if message is None:
-        return f"tasks/{conversation.task_id}"
+        return task_url
     if message.parent_id:
-        return f"conversations/{conversation.id}/replies/{message.parent_id}?messageId={message.id}"
+        return f"{conversation_url}/replies/{message.parent_id}?messageId={message.id}"
     if conversation.task_id:
-        return f"tasks/{conversation.task_id}?tab=thread&messageId={message.id}"
-    return f"conversations/{conversation.id}?messageId={message.id}"
+        return f"{task_url}?tab=thread&messageId={message.id}"
+    return f"{conversation_url}?messageId={message.id}"
 
 
-def build_app_url(path: str) -> str:
-    return f"crewline://{path}"
-
-
-def build_web_url(path: str) -> str:
+def build_web_url(delivery_id: UUID) -> str:
     """Telegram and most mail clients link only to web addresses, so this page opens the app."""
-    return f"{get_settings().public_url}/open/{path}"
+    return f"{get_settings().public_url}/open/{delivery_id}"

@@ -18,7 +18,7 @@ from crewline.models.notification import (
 )
 from crewline.notifications.content import Content, build_contents
 from crewline.notifications.delivery_rows import VISIBLE_DELIVERY_ROWS, DeliveryRow
-from crewline.notifications.links import build_app_url, build_subject_path
+from crewline.notifications.links import build_app_url
 from crewline.notifications.preferences import is_enabled_by_default, list_available_channels
 from crewline.notifications.schemas import (
     ChannelSwitches,
@@ -81,7 +81,7 @@ def build_notification(content: Content) -> NotificationRead:
         topic=delivery.topic,
         title=content.title,
         body=content.body,
-        url=build_app_url(build_subject_path(row)),
+        url=build_app_url(row.conversation, row.message),
         task_id=row.conversation.task_id,
         conversation_id=delivery.conversation_id,
         message_id=delivery.message_id,
@@ -107,3 +107,9 @@ def list_notifications(
     rows = [DeliveryRow(*row) for row in session.execute(statement)]
     notifications = [build_notification(content) for content in build_contents(session, rows)]
     return build_page(notifications, page, lambda item: (item.sent_at, item.id))
+
+
+def find_app_url(session: Session, delivery_id: UUID) -> str | None:
+    statement = VISIBLE_DELIVERY_ROWS.where(Delivery.id == delivery_id)
+    row = session.execute(statement).one_or_none()
+    return build_app_url(row.Conversation, row.Message) if row else None

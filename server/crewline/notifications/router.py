@@ -8,6 +8,7 @@ from pydantic import AwareDatetime
 from crewline.authorization.actor import SessionToken, begin_member_transaction
 from crewline.core.pagination import Page, PageQuery
 from crewline.notifications import queries, settings_service
+from crewline.notifications.page_router import router as page_router
 from crewline.notifications.schemas import (
     DeviceRead,
     DeviceRegistration,
@@ -22,6 +23,7 @@ MIN_TIMESTAMP = datetime(1970, 1, 1, tzinfo=UTC)
 MAX_TIMESTAMP = datetime(9000, 1, 1, tzinfo=UTC)
 
 router = APIRouter(tags=["notifications"])
+router.include_router(page_router)
 
 
 @router.get("/notifications")

@@ -1,0 +1,113 @@
+import pytest
+from sqlalchemy import select
+
+from crewline.core.database import begin_transaction
+from crewline.models.notification import DeviceToken
+from tests.notifications.steps import list_pushes, mention, update_task
+from tests.support.team_fixtures import PASSWORD
+
+DEVICE = {"token": "token-1", "platform": "ios", "endpointId": "installation-1"}
+
+
+def list_device_owner_ids():
+    with begin_transaction() as session:
+        return [str(user_id) for user_id in session.scalars(select(DeviceToken.user_id))]
+
+
+def test_socket_event_equals_the_listed_notification(team, run_jobs):
+    socket = team.executor.connect_socket()
+
+    mention(team, team.executor)
+    run_jobs()
+
+    [push] = list_pushes(team.executor)
+    assert socket.get_payloads("notification.created") == [push]
+
+
+def test_pages_list_the_newest_first(team, deliver):
+    for text in ["1", "2", "3"]:
+        team.send_message(team.manager, team.project_chat_id, text)
+        deliver()
+
+    first_page = team.executor.get("/notifications", params={"limit": 2}).json()
+    rest = team.executor.get_items("/notifications", cursor=first_page["nextCursor"])
+
+    assert [push["body"][-1] for push in first_page["items"] + rest] == ["3", "2", "1"]
+
+
+def test_sent_after_excludes_earlier_notifications(team, deliver):
+    mention(team, team.executor, "first")
+    deliver()
+    [first] = list_pushes(team.executor)
+    mention(team, team.executor, "second")
+    deliver()
+
+    pushes = team.executor.get_items("/notifications", sentAfter=first["sentAt"])
+
+    assert [push["body"] for push in pushes] == ["@Lena Lang second"]
+
+
+def test_since_sign_in_excludes_earlier_notifications(team, api, deliver):
+    mention(team, team.executor)
+    deliver()
+    credentials = {"email": team.executor.email, "password": PASSWORD}
+    team.executor.token = api.post("/auth/login", json=credentials).json()["token"]
+
+    assert team.executor.get_items("/notifications", sinceSignIn=True) == []
+
+
+@pytest.mark.parametrize("value", ["yesterday", "2027-06-14T12:00", "0001-01-01T00:00:00+23:00"])
+def test_invalid_sent_after_is_refused(team, value):
+    assert team.executor.get("/notifications", params={"sentAfter": value}).status_code == 422
+
+
+def test_notification_of_a_read_message_is_marked(team, deliver):
+    mention(team, team.executor)
+    deliver()
+
+    path = f"/conversations/{team.project_chat_id}/read-state"
+    team.executor.put(path, json={"sequenceNumber": 1})
+
+    assert list_pushes(team.executor)[0]["isRead"] is True
+
+
+def test_deleted_message_leaves_the_list(team, deliver):
+    message = mention(team, team.executor)
+    deliver()
+
+    team.manager.delete(f"/messages/{message['id']}").raise_for_status()
+
+    assert list_pushes(team.executor) == []
+
+
+def test_task_that_a_client_lost_leaves_the_list(team, deliver):
+    task = team.create_task(assigneeIds=[team.client.id])
+    deliver()
+
+    update_task(team.manager, task, assigneeIds=[])
+
+    assert list_pushes(team.client) == []
+
+
+def test_registering_again_keeps_one_device(team):
+    team.executor.post("/devices", json=DEVICE).raise_for_status()
+
+    team.executor.post("/devices", json={"token": "token-2", "platform": "ios"}).raise_for_status()
+
+    assert list_device_owner_ids() == [team.executor.id]
+
+
+def test_sign_out_deletes_the_device(team):
+    team.executor.post("/devices", json=DEVICE).raise_for_status()
+
+    team.executor.post("/auth/logout").raise_for_status()
+
+    assert list_device_owner_ids() == []
+
+
+def test_installation_belongs_to_its_latest_account(team):
+    team.executor.post("/devices", json=DEVICE).raise_for_status()
+
+    team.manager.post("/devices", json=DEVICE).raise_for_status()
+
+    assert list_device_owner_ids() == [team.manager.id]
