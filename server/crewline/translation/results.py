@@ -27,14 +27,14 @@ def get_project_language(session: Session, message: Message) -> str | None:
 def build_result_values(source: SourceText, text: str) -> dict[str, object]:
     """A translation that equals its source is cached with the status "none"."""
     cached_text = "" if text == source.text else text
-    get_searchable_text = (
+    extract_text = (
         extract_plain_text if source.field is SourceField.BODY else remove_mentions
     )
     return {
         "source_hash": source.compute_hash(),
         "status": TranslationStatus.TRANSLATED if cached_text else TranslationStatus.NONE,
         "text": cached_text,
-        "search_tokens": build_search_tokens(get_searchable_text(cached_text)),
+        "search_tokens": build_search_tokens(extract_text(cached_text)),
         "next_attempt_at": None,
     }
 

@@ -43,7 +43,7 @@ def translate_from_table(phrase_table: PhraseTable, source: SourceText) -> dict[
 
 def seed_translations(session: Session, demo: DemoWorkspace) -> None:
     phrase_table = PhraseTable()
-    rows = list_source_rows(session, demo.workspace_id)
+    rows = list_source_rows(session, demo.actors["nadia"].workspace_id)
     translations = []
     for row in rows:
         for source in list_source_texts(row):
