@@ -6,6 +6,7 @@ from crewline.models.account import User
 from dev.seed.attachments import seed_attachments
 from dev.seed.conversations import seed_conversations
 from dev.seed.messages import seed_messages
+from dev.seed.notifications import cancel_seeded_deliveries
 from dev.seed.tasks import seed_tasks
 from dev.seed.translations import seed_translations
 from dev.seed.wiki import seed_wiki
@@ -20,6 +21,7 @@ def seed_demo_workspace(session: Session, email_tag: str | None = None) -> DemoW
     seed_wiki(session, demo)
     seed_attachments(session, demo)
     seed_translations(session, demo)
+    cancel_seeded_deliveries(session, demo)
     return demo
 
 
