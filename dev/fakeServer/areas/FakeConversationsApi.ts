@@ -81,6 +81,8 @@ export class FakeConversationsApi {
       projectId: null,
       projectName: null,
       memberIds: kind === 'direct' ? [user.id, owner.id] : [user.id, owner.id, executor.id],
+      lastMessage: null,
+      translationStatus: 'none',
       lastMessageAt: new Date().toISOString(),
       lastSequenceNumber: 0,
       lastReadSequenceNumber: 0,
