@@ -32,8 +32,8 @@ export function useAddGroupMembers(
 ): UseMutationResult<Conversation, Error, string[]> {
   const queryClient = useQueryClient();
 
-  return useMutation({
-    mutationFn: (memberIds: string[]) => addGroupMembers(groupId, memberIds),
+  return useMutation<Conversation, Error, string[]>({
+    mutationFn: (memberIds) => addGroupMembers(groupId, memberIds),
     onSuccess: (group) => receiveConversation(queryClient, group),
     onError: useErrorToast(),
   });
@@ -58,7 +58,7 @@ export function useLeaveGroup(groupId: string): UseMutationResult<void, Error, v
   const navigation = useAppNavigation();
   const user = useCurrentUser();
 
-  return useMutation({
+  return useMutation<void, Error, void>({
     mutationFn: () => removeGroupMember(groupId, user.id),
     onSuccess() {
       navigation.popTo('Tabs');

@@ -11,8 +11,8 @@ export function useOpenDirectChat(): UseMutationResult<Conversation, Error, stri
   const navigation = useAppNavigation();
   const { mutateAsync } = useCreateConversation();
 
-  return useMutation({
-    mutationFn: (memberId: string) => mutateAsync({ kind: 'direct', memberIds: [memberId] }),
+  return useMutation<Conversation, Error, string>({
+    mutationFn: (memberId) => mutateAsync({ kind: 'direct', memberIds: [memberId] }),
     onSuccess: ({ id }) => navigation.navigate('Conversation', { conversationId: id }),
     onError: useErrorToast(),
   });
