@@ -1,5 +1,3 @@
-from datetime import timedelta
-
 from crewline.core.celery_app import celery_app, enqueue_job
 from crewline.core.database import begin_transaction
 from crewline.models.notification import NotificationChannel
@@ -45,6 +43,7 @@ def delete_expired_deliveries() -> None:
         sending.delete_expired_deliveries(session)
 
 
-celery_app.add_periodic_task(timedelta(seconds=10), dispatch_deliveries.s(), expires=10)
-celery_app.add_periodic_task(timedelta(minutes=1), scan_due_tasks.s(), expires=60)
-celery_app.add_periodic_task(timedelta(hours=1), delete_expired_deliveries.s(), expires=3600)
+# Intervals are in seconds. A job that no worker starts in time expires, so none pile up.
+celery_app.add_periodic_task(10, dispatch_deliveries.s(), expires=10)
+celery_app.add_periodic_task(60, scan_due_tasks.s(), expires=60)
+celery_app.add_periodic_task(3600, delete_expired_deliveries.s(), expires=3600)
