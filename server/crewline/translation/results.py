@@ -27,9 +27,7 @@ def get_project_language(session: Session, message: Message) -> str | None:
 def build_result_values(source: SourceText, text: str) -> dict[str, object]:
     """A translation that equals its source is cached with the status "none"."""
     cached_text = "" if text == source.text else text
-    extract_text = (
-        extract_plain_text if source.field is SourceField.BODY else remove_mentions
-    )
+    extract_text = extract_plain_text if source.field is SourceField.BODY else remove_mentions
     return {
         "source_hash": source.compute_hash(),
         "status": TranslationStatus.TRANSLATED if cached_text else TranslationStatus.NONE,

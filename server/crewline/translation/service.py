@@ -11,7 +11,7 @@ from crewline.models.task import Task
 from crewline.models.translation import SourceKind, TextChange, Translation
 from crewline.models.wiki import WikiPage
 from crewline.settings import get_settings
-from crewline.translation.placeholders import has_translatable_text
+from crewline.translation.detection import build_detection_sample
 from crewline.translation.scheduling import enqueue_translation
 from crewline.translation.sources import list_source_texts
 
@@ -22,7 +22,7 @@ def translate_new_message(session: Session, message: Message, conversation: Conv
     """Call after a send or an edit. A job detects the language and writes `stored_text`."""
     if message.edited_at:
         delete_translations(session, message.id)
-    if has_translatable_text(message.original_text):
+    if conversation.project_id or build_detection_sample(message.original_text):
         queue_text_change(session, SourceKind.MESSAGE, message.id)
 
 

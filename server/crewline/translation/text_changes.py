@@ -1,30 +1,20 @@
 """Detects the language of new and edited text, and queues a message's project-language copy."""
 
-import structlog
 from sqlalchemy import delete, select
 from sqlalchemy.orm import Session
 
 from crewline.core.database import begin_transaction
 from crewline.models.message import Message
 from crewline.models.translation import SourceField, SourceKind, TextChange
+from crewline.translation.detection import detect_language
 from crewline.translation.engines.base import (
-    EngineError,
-    EngineUnavailableError,
     TranslationEngine,
 )
 from crewline.translation.events import publish_rows
-from crewline.translation.placeholders import remove_verbatim_text
 from crewline.translation.results import get_project_language
 from crewline.translation.service import delete_translations
 from crewline.translation.sources import SourceText, load_source_texts, lock_source_row
 from crewline.translation.work_queue import BATCH_SIZES, add_translations
-
-logger = structlog.get_logger(__name__)
-
-# Detectors are confidently wrong on shorter text, such as "ok" or "Fix login".
-MIN_DETECTION_LETTER_COUNT = 40
-MIN_DETECTION_CONFIDENCE_PERCENT = 90
-MAX_DETECTION_SAMPLE_LENGTH = 1000
 
 
 def process_text_changes(engine: TranslationEngine, kind: SourceKind) -> None:
@@ -44,24 +34,6 @@ def process_text_changes(engine: TranslationEngine, kind: SourceKind) -> None:
                 longest_source = max(row_sources, key=lambda source: len(source.text))
                 apply_source_language(session, longest_source, language or longest_source.language)
             session.execute(delete(TextChange).where(TextChange.id == change.id))
-
-
-def detect_language(engine: TranslationEngine, text: str) -> str | None:
-    """Return a language only if it is certain enough to overrule the author's."""
-    sample = remove_verbatim_text(text)[:MAX_DETECTION_SAMPLE_LENGTH]
-    if sum(character.isalpha() for character in sample) < MIN_DETECTION_LETTER_COUNT:
-        return None
-    try:
-        detection = engine.detect_language(sample)
-    except EngineUnavailableError:
-        raise
-    except EngineError as error:
-        # A text on which detection fails must not block the changes queued after it.
-        logger.warning("language_not_detected", reason=str(error))
-        return None
-    if detection and detection.confidence_percent >= MIN_DETECTION_CONFIDENCE_PERCENT:
-        return detection.language
-    return None
 
 
 def apply_source_language(session: Session, source: SourceText, language: str) -> None:
