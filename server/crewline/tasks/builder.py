@@ -11,7 +11,6 @@ from crewline.attachments.queries import get_attachments
 from crewline.authorization.actor import Actor
 from crewline.authorization.conversations import CONVERSATION_ACCESS
 from crewline.authorization.tasks import (
-    can_assign_clients,
     can_assign_task,
     can_delete_tasks,
     can_edit_task,
@@ -107,7 +106,6 @@ class TaskBuilder:
             allowed_statuses=list_allowed_statuses(viewer, task) if is_writable else [],
             can_edit=is_writable and can_edit_task(viewer, task),
             can_assign=is_writable and can_assign_task(viewer, task),
-            can_assign_clients=is_writable and can_assign_clients(viewer),
             can_delete=is_writable and can_delete_tasks(viewer),
             created_at=task.created_at,
             updated_at=task.updated_at,

@@ -139,7 +139,6 @@ class TaskRead(Schema):
     allowed_statuses: list[TaskStatus]
     can_edit: bool
     can_assign: bool
-    can_assign_clients: bool
     can_delete: bool
     created_at: datetime
     updated_at: datetime
