@@ -23,6 +23,7 @@ def upgrade() -> None:
         sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
         sa.PrimaryKeyConstraint("id", name=op.f("pk_text_changes")),
     )
+    op.create_index(op.f("ix_text_changes_row_id"), "text_changes", ["row_id"], unique=False)
     op.create_table(
         "users",
         sa.Column("id", sa.Uuid(), nullable=False),
@@ -809,9 +810,9 @@ def upgrade() -> None:
         sa.PrimaryKeyConstraint("row_id", "field", "language", name=op.f("pk_translations")),
     )
     op.create_index(
-        op.f("ix_translations_kind_next_attempt_at"),
+        op.f("ix_translations_kind_attempt_count_next_attempt_at"),
         "translations",
-        ["kind", "next_attempt_at"],
+        ["kind", "attempt_count", "next_attempt_at"],
         unique=False,
         postgresql_where=sa.text("next_attempt_at IS NOT NULL"),
     )
@@ -848,7 +849,7 @@ def downgrade() -> None:
     )
     op.drop_index(op.f("ix_translations_message_id"), table_name="translations")
     op.drop_index(
-        op.f("ix_translations_kind_next_attempt_at"),
+        op.f("ix_translations_kind_attempt_count_next_attempt_at"),
         table_name="translations",
         postgresql_where=sa.text("next_attempt_at IS NOT NULL"),
     )
@@ -943,4 +944,5 @@ def downgrade() -> None:
     op.drop_index(op.f("ix_auth_sessions_user_id"), table_name="auth_sessions")
     op.drop_table("auth_sessions")
     op.drop_table("users")
+    op.drop_index(op.f("ix_text_changes_row_id"), table_name="text_changes")
     op.drop_table("text_changes")
