@@ -20,3 +20,10 @@ export function saveDraft(scopeId: string, draft: Draft): void {
     true,
   );
 }
+
+/** Returns the draft and clears it. */
+export function takeDraft(scopeId: string): Draft {
+  const draft = useDraftStore.getState()[scopeId] ?? EMPTY_DRAFT;
+  saveDraft(scopeId, EMPTY_DRAFT);
+  return draft;
+}

@@ -23,6 +23,8 @@ interface TimelineOptions {
   userId: string;
   unreadRange: UnreadRange;
   hasOlderMessages: boolean;
+  /** The parent of a reply thread, which is listed with its replies but is never the first unread. */
+  parentId: string | null;
 }
 
 /** Whether `message` counts as unread for `userId`, by the server's rule. */
@@ -48,9 +50,11 @@ function continuesRun(previous: Message, message: Message): boolean {
 /** `messages` are oldest first. A row gets no marker that depends on a message not yet loaded. */
 export function buildTimelineRows(
   messages: Message[],
-  { userId, unreadRange, hasOlderMessages }: TimelineOptions,
+  { userId, unreadRange, hasOlderMessages, parentId }: TimelineOptions,
 ): TimelineRow[] {
-  const firstUnread = messages.find((message) => isUnread(message, userId, unreadRange));
+  const firstUnread = messages.find(
+    (message) => message.id !== parentId && isUnread(message, userId, unreadRange),
+  );
 
   return messages.map((message, index) => {
     const previous = messages[index - 1];

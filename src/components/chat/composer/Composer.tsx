@@ -1,0 +1,66 @@
+import Archive from 'lucide-react-native/icons/archive';
+import Eye from 'lucide-react-native/icons/eye';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { AppText } from '@/components/ui/AppText';
+import { Icon } from '@/components/ui/Icon';
+import { useAttachmentUploads } from '@/hooks/attachments/useAttachmentUploads';
+import type { Conversation } from '@/services/conversations.service';
+import type { Message, MessageScope } from '@/services/messages.service';
+
+import { useStyles } from './Composer.styles';
+import { EditForm } from './EditForm';
+import { SendForm } from './SendForm';
+
+interface ComposerProps {
+  conversation: Conversation;
+  scope: MessageScope;
+  editedMessage: Message | null;
+  autoFocus: boolean;
+  onSent: () => void;
+  onEditEnd: () => void;
+}
+
+export function Composer({
+  conversation,
+  scope,
+  editedMessage,
+  autoFocus,
+  onSent,
+  onEditEnd,
+}: ComposerProps): ReactNode {
+  const { t } = useTranslation('chat');
+  const styles = useStyles();
+  // Held here, so that picked files outlast the editing of another message.
+  const uploads = useAttachmentUploads();
+
+  if (!conversation.canPost) {
+    return (
+      <View style={styles.readOnlyNote}>
+        <Icon icon={Archive} />
+        <AppText color="secondary" style={styles.noteText} variant="secondary">
+          {t(conversation.projectId ? 'composer.archived' : 'composer.readOnly')}
+        </AppText>
+      </View>
+    );
+  }
+  return (
+    <View style={styles.composer}>
+      {conversation.isVisibleToClient && (
+        <View style={styles.clientNote}>
+          <Icon color="amber" icon={Eye} size="xs" />
+          <AppText color="amber" style={styles.noteText} variant="badge">
+            {t('composer.clientCanRead')}
+          </AppText>
+        </View>
+      )}
+      {editedMessage ? (
+        <EditForm key={editedMessage.id} message={editedMessage} onEnd={onEditEnd} />
+      ) : (
+        <SendForm autoFocus={autoFocus} onSent={onSent} scope={scope} uploads={uploads} />
+      )}
+    </View>
+  );
+}

@@ -1,0 +1,8 @@
+import { useAppNavigation } from '@/navigation/useAppNavigation';
+import type { Message } from '@/services/messages.service';
+
+export function useOpenReplyThread(): (parent: Message) => void {
+  const navigation = useAppNavigation();
+  return ({ conversationId, id }) =>
+    navigation.navigate('ReplyThread', { conversationId, parentId: id });
+}

@@ -1,0 +1,45 @@
+import { useEffect, useState } from 'react';
+
+import { useSocketEvent } from '@/hooks/common/useSocketEvent';
+import { getScopeId, type MessageScope } from '@/services/messages.service';
+
+const TYPING_TIMEOUT_MS = 5_000;
+
+interface Typist {
+  userId: string;
+  expiryTime: number;
+}
+
+/** The ids of those who are typing. A notice lasts until its timeout or its author's message. */
+export function useTypingUserIds(scope: MessageScope): string[] {
+  const [typists, setTypists] = useState<Typist[]>([]);
+
+  useSocketEvent('typing.started', (notice) => {
+    if (getScopeId(notice) === getScopeId(scope)) {
+      const typist = { userId: notice.userId, expiryTime: Date.now() + TYPING_TIMEOUT_MS };
+      setTypists((current) => [
+        ...current.filter(({ userId }) => userId !== typist.userId),
+        typist,
+      ]);
+    }
+  });
+
+  useSocketEvent('message.created', ({ authorId }) =>
+    setTypists((current) => current.filter(({ userId }) => userId !== authorId)),
+  );
+
+  const [oldestTypist] = typists;
+  useEffect(() => {
+    if (!oldestTypist) {
+      return;
+    }
+    const timer = setTimeout(
+      () => setTypists((current) => current.filter((typist) => typist !== oldestTypist)),
+      oldestTypist.expiryTime - Date.now(),
+    );
+    return () => clearTimeout(timer);
+  }, [oldestTypist]);
+
+  // Sorted, so that the names do not swap with each notice.
+  return typists.map(({ userId }) => userId).sort();
+}
