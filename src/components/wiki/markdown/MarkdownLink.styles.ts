@@ -1,0 +1,5 @@
+import { createThemedStyles } from '@/design/createThemedStyles';
+
+export const useStyles = createThemedStyles(() => ({
+  link: { textDecorationLine: 'underline' },
+}));
