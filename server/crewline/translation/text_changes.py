@@ -12,6 +12,7 @@ from crewline.translation.engines.base import (
 )
 from crewline.translation.events import publish_rows
 from crewline.translation.results import get_project_language
+from crewline.translation.segments import SegmentedText
 from crewline.translation.service import delete_translations
 from crewline.translation.sources import SourceText, load_source_texts, lock_source_row
 from crewline.translation.work_queue import BATCH_SIZES, add_translations
@@ -28,12 +29,18 @@ def process_text_changes(engine: TranslationEngine, kind: SourceKind) -> None:
         sources = load_source_texts(session, kind, {change.row_id for change in changes})
     for change in changes:
         row_sources = [source for source in sources.values() if source.row_id == change.row_id]
-        language = detect_language(engine, " ".join(source.text for source in row_sources))
+        language = detect_language(engine, extract_prose(row_sources))
         with begin_transaction() as session:
             if row_sources:
                 longest_source = max(row_sources, key=lambda source: len(source.text))
                 apply_source_language(session, longest_source, language or longest_source.language)
             session.execute(delete(TextChange).where(TextChange.id == change.id))
+
+
+def extract_prose(sources: list[SourceText]) -> str:
+    return " ".join(
+        segment for source in sources for segment in SegmentedText(source).list_segment_texts()
+    )
 
 
 def apply_source_language(session: Session, source: SourceText, language: str) -> None:

@@ -103,6 +103,13 @@ def test_task_language_is_detected(engine, team, read_translated):
     assert row["displayTitle"] == LONG_ENGLISH_TEXT
 
 
+def test_detection_of_a_page_receives_only_its_prose(engine, team, run_jobs):
+    create_page(team.owner, f"**{LONG_GERMAN_TEXT}**\n\n    export TOKEN=secret")
+    run_jobs()
+
+    assert [request.q for request in engine.detect_requests] == [f"Handbook {LONG_GERMAN_TEXT}"]
+
+
 def test_page_has_translated_and_original_fields(engine, team, read_translated):
     page = create_page(team.owner, "## Deploy\n\nGood morning")
 
