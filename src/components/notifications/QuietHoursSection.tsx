@@ -33,8 +33,8 @@ export function QuietHoursSection({ quietHours }: Pick<Preferences, 'quietHours'
     formatTime(parse(quietHours[boundary], 'HH:mm', new Date()).toISOString());
 
   function saveBoundary(boundary: Boundary, timeOfDay: string): void {
-    const { start, end } = { ...quietHours, [boundary]: timeOfDay };
-    if (start === end) {
+    const otherBoundary = boundary === 'start' ? 'end' : 'start';
+    if (timeOfDay === quietHours[otherBoundary]) {
       toast.showError(t('errors.quiet_hours_empty'));
     } else {
       updatePreferences({ quietHours: { [boundary]: timeOfDay } });

@@ -144,6 +144,22 @@ describe('display', () => {
       ['conversation:conversation-1'],
     ]);
   });
+
+  it.each([
+    [['notification-1'], ['notification-1', 'conversation:conversation-1']],
+    [['notification-1', 'notification-2'], ['notification-1']],
+  ])('cancels the summary only with the last of %j', async (displayedIds, expectedIds) => {
+    const notification = { data: { conversationId: 'conversation-1' } };
+    mockedNotifee.getDisplayedNotifications.mockResolvedValue(
+      [...displayedIds, 'conversation:conversation-1'].map(
+        (id) => ({ id, notification }) as unknown as DisplayedNotification,
+      ),
+    );
+
+    await display.cancelNotification('notification-1');
+
+    expect(mockedNotifee.cancelDisplayedNotification.mock.calls.flat()).toEqual(expectedIds);
+  });
 });
 
 describe('taps', () => {

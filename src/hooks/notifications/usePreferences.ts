@@ -1,9 +1,4 @@
-import {
-  queryOptions,
-  useQuery,
-  useQueryClient,
-  type UseQueryResult,
-} from '@tanstack/react-query';
+import { queryOptions, useQuery, useQueryClient, type UseQueryResult } from '@tanstack/react-query';
 
 import { useOptimisticMutation } from '@/hooks/common/useOptimisticMutation';
 import { useSocketEvent } from '@/hooks/common/useSocketEvent';

@@ -13,7 +13,7 @@ import { createTopicChannels, registerPushToken, showNotification } from '@/serv
 import { logFailure } from '@/utils/logFailure';
 
 import { useNotificationPermission, usePermissionPrompt } from './useNotificationPermission';
-import { isConversationOpen } from './useOpenConversation';
+import { isConversationOpen } from './useNotificationSuppression';
 
 function useRegistration(pushGateway: PushGateway): void {
   const { backgroundTask } = useDeviceAdapters();

@@ -17,7 +17,7 @@ export function isConversationOpen(conversationId: string | null): boolean {
 }
 
 /** While the screen is focused, clears the conversation's notifications and suppresses new ones. */
-export function useOpenConversation(conversationId: string): void {
+export function useNotificationSuppression(conversationId: string): void {
   const { notificationDisplay } = useDeviceAdapters();
 
   useFocusEffect(

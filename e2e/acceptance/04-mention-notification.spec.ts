@@ -1,0 +1,25 @@
+import { expect } from '@playwright/test';
+
+import { test } from '../support/fixtures';
+import { listPushBodies } from '../support/notifications';
+import { callApi } from '../support/workspace';
+
+test('a mention in a task thread sends a push and appears under Mentions', async ({
+  team,
+  signIn,
+}) => {
+  const { jonas, olena } = team.accounts;
+  const task = await callApi<{ conversationId: string }>(jonas, 'POST', '/tasks', {
+    projectId: team.projectIds['Website relaunch'],
+    title: 'Fix login',
+  });
+  const page = await signIn(olena);
+  const text = `@${olena.displayName} please check`;
+
+  await callApi(jonas, 'POST', `/conversations/${task.conversationId}/messages`, { text });
+
+  await expect.poll(() => listPushBodies(page)).toEqual([text]);
+  await page.getByRole('radio', { name: 'Mentions' }).click();
+  await expect(page.getByRole('radio', { name: 'Mentions' })).toBeChecked();
+  await expect(page.getByText('please check')).toBeVisible();
+});
