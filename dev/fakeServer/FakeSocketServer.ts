@@ -1,5 +1,5 @@
 import type { SocketTransport, SocketTransportOptions } from '@/api/socketTransport';
-import type { Room, ServerEventName, ServerEvents } from '@/api/types';
+import type { ClientEventName, Room, ServerEventName, ServerEvents } from '@/api/types';
 
 function getRoomKey({ kind, id }: Room): string {
   return `${kind}:${id}`;
@@ -8,6 +8,7 @@ function getRoomKey({ kind, id }: Room): string {
 /** An in-process emitter with the server's event names. It serves one client at a time. */
 export class FakeSocketServer {
   isReachable = true;
+  readonly sentEvents: { name: ClientEventName; payload: unknown }[] = [];
 
   private client: SocketTransportOptions | null = null;
   private readonly roomKeys = new Set<string>();
@@ -27,6 +28,7 @@ export class FakeSocketServer {
     },
     joinRoom: async (room) => void this.roomKeys.add(getRoomKey(room)),
     leaveRoom: (room) => this.roomKeys.delete(getRoomKey(room)),
+    sendEvent: (name, payload) => this.sentEvents.push({ name, payload }),
   });
 
   hasJoinedRoom(room: Room): boolean {

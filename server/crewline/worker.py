@@ -14,7 +14,6 @@ celery_app.autodiscover_tasks(
         "crewline.notifications",
         "crewline.tasks",
         "crewline.translation",
-        "crewline.workspaces",
     ],
     related_name="jobs",
     force=True,

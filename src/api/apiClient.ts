@@ -26,6 +26,10 @@ export function configureApiClient(nextConfiguration: ApiConfiguration): void {
   configuration = nextConfiguration;
 }
 
+export function hasApiToken(): boolean {
+  return configuration.token !== null;
+}
+
 export function createAuthorizationHeaders(token: string): { Authorization: string } {
   return { Authorization: `Bearer ${token}` };
 }

@@ -1,5 +1,5 @@
 import type { SocketTransport, SocketTransportFactory } from './socketTransport';
-import type { Room, ServerEventName, ServerEvents } from './types';
+import type { ClientEventName, ClientEvents, Room, ServerEventName, ServerEvents } from './types';
 
 const INITIAL_RETRY_DELAY_MS = 500;
 const MAX_RETRY_DELAY_MS = 10_000;
@@ -99,6 +99,13 @@ export class SocketClient {
         this.transport.leaveRoom(room);
       }
     };
+  }
+
+  /** The event is dropped while the socket is not connected. */
+  sendEvent<Name extends ClientEventName>(name: Name, payload: ClientEvents[Name]): void {
+    if (this.status === 'connected') {
+      this.transport.sendEvent(name, payload);
+    }
   }
 
   private connect(): void {

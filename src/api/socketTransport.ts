@@ -1,6 +1,6 @@
 import { io } from 'socket.io-client';
 
-import type { Room, ServerEventName } from './types';
+import type { ClientEventName, Room, ServerEventName } from './types';
 
 const CONNECT_TIMEOUT_MS = 10_000;
 const ACKNOWLEDGEMENT_TIMEOUT_MS = 5_000;
@@ -21,6 +21,7 @@ export interface SocketTransport {
   /** Resolves when the server has answered, and rejects when it has not. */
   joinRoom(room: Room): Promise<void>;
   leaveRoom(room: Room): void;
+  sendEvent(name: ClientEventName, payload: unknown): void;
 }
 
 export type SocketTransportFactory = (options: SocketTransportOptions) => SocketTransport;
@@ -47,5 +48,6 @@ export function createSocketIoTransport(options: SocketTransportOptions): Socket
     disconnect: () => socket.disconnect(),
     joinRoom: (room) => socket.timeout(ACKNOWLEDGEMENT_TIMEOUT_MS).emitWithAck('room.join', room),
     leaveRoom: (room) => socket.emit('room.leave', room),
+    sendEvent: (name, payload) => socket.emit(name, payload),
   };
 }

@@ -15,4 +15,6 @@ export type Role = Member['role'];
 
 export type ServerEvents = Schema<'ServerEvents'>;
 export type ServerEventName = keyof ServerEvents;
-export type Room = Schema<'ClientEvents'>['room.join'];
+export type ClientEvents = Schema<'ClientEvents'>;
+export type ClientEventName = keyof ClientEvents;
+export type Room = ClientEvents['room.join'];

@@ -24,6 +24,8 @@ def get_engine() -> Engine:
         pool_size=10,
         max_overflow=10,
         pool_pre_ping=True,
+        # Prepared statements belong to a connection, so reuse the most recent one.
+        pool_use_lifo=True,
         # Statement parameters hold message text, which must not reach the logs.
         hide_parameters=True,
         # JIT compilation takes longer than any query of this server takes to execute.

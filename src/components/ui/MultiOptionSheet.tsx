@@ -2,6 +2,8 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
+import { toggleValue } from '@/utils/toggleValue';
+
 import { Button } from './Button';
 import { useStyles } from './MultiOptionSheet.styles';
 import { OptionList } from './OptionList';
@@ -25,14 +27,6 @@ export function MultiOptionSheet<Value>({
   const { t } = useTranslation('ui');
   const styles = useStyles();
 
-  function toggleValue(value: Value) {
-    onChange(
-      selectedValues.includes(value)
-        ? selectedValues.filter((selectedValue) => selectedValue !== value)
-        : [...selectedValues, value],
-    );
-  }
-
   return (
     <SearchableSheet
       {...sheetProps}
@@ -52,7 +46,7 @@ export function MultiOptionSheet<Value>({
       renderContent={(searchText) => (
         <OptionList
           emptyMessage={emptyMessage}
-          onOptionPress={toggleValue}
+          onOptionPress={(value) => onChange(toggleValue(selectedValues, value))}
           optionRole="checkbox"
           options={options}
           searchText={searchText}

@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import type { ForegroundColor } from '@/design/theme';
+import { normalizeText } from '@/utils/normalizeText';
 
 import { AppPressable } from './AppPressable';
 import { AppText } from './AppText';
@@ -87,12 +88,4 @@ export function OptionList<Value>({
       })}
     </View>
   );
-}
-
-/** Removes case and diacritics, so "lucia" matches "Lucía". */
-function normalizeText(text: string): string {
-  return text
-    .normalize('NFD')
-    .replace(/[\u0300-\u036F]/g, '')
-    .toLowerCase();
 }
