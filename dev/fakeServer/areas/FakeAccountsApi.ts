@@ -44,6 +44,15 @@ export class FakeAccountsApi {
     http.addRoute('POST /auth/logout', () => {
       this.isSessionActive = false;
     });
+    http.addPublicRoute('POST /auth/password-reset', () => undefined);
+    http.addRoute('PUT /me/password', ({ body }: FakeRequest<Schema<'PasswordChange'>>) => {
+      this.checkCurrentPassword(body.currentPassword);
+      this.password = body.newPassword;
+    });
+    http.addRoute('POST /me/deletion', ({ body }: FakeRequest<Schema<'AccountDeletion'>>) => {
+      this.checkCurrentPassword(body.currentPassword);
+      this.isSessionActive = false;
+    });
     http.addRoute('GET /me', () => this.user);
     http.addRoute('PATCH /me', ({ body }: FakeRequest<Partial<CurrentUser>>) =>
       this.updateUser(body),
@@ -101,6 +110,12 @@ export class FakeAccountsApi {
       ...this.otherMembers,
     ];
     return isStaff(role) ? members : members.map((member) => ({ ...member, email: null }));
+  }
+
+  private checkCurrentPassword(password: string): void {
+    if (password !== this.password) {
+      throw new FakeHttpError(422, 'wrong_password', { currentPassword: 'wrong_password' });
+    }
   }
 
   private signIn({ email, password }: Credentials): Schema<'SignInResult'> {

@@ -1,2 +1,11 @@
-/** Applies team events to the cache. Mounted once while signed in. */
-export function useTeamEvents(): void {}
+import { useQueryClient } from '@tanstack/react-query';
+
+import { useSocketEvent } from '@/hooks/common/useSocketEvent';
+
+import { dropInvitation, storeInvitation } from './useInvitations';
+
+export function useTeamEvents(): void {
+  const queryClient = useQueryClient();
+  useSocketEvent('invitation.updated', (invitation) => storeInvitation(queryClient, invitation));
+  useSocketEvent('invitation.removed', ({ id }) => dropInvitation(queryClient, id));
+}

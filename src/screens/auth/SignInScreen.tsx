@@ -1,5 +1,4 @@
 import Lock from 'lucide-react-native/icons/lock';
-import Mail from 'lucide-react-native/icons/mail';
 import Server from 'lucide-react-native/icons/server';
 import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -7,6 +6,7 @@ import { View } from 'react-native';
 
 import { ServerAddressSheet } from '@/components/auth/ServerAddressSheet';
 import { SignInNotice } from '@/components/auth/SignInNotice';
+import { EmailField } from '@/components/common/EmailField';
 import { FormTextField } from '@/components/common/FormTextField';
 import { AppText } from '@/components/ui/AppText';
 import { Button } from '@/components/ui/Button';
@@ -67,17 +67,13 @@ export function SignInScreen({ route }: ScreenProps<'SignIn'>): ReactNode {
           )}
           <SignInNotice error={error} onRetry={handleSubmit} />
 
-          <FormTextField
+          <EmailField
             control={form.control}
             name="email"
             label={t('signIn.email')}
             isLabelHidden
-            icon={Mail}
-            inputMode="email"
             autoComplete="email"
             textContentType="username"
-            autoCapitalize="none"
-            autoCorrect={false}
             returnKeyType="next"
             submitBehavior="submit"
             onSubmitEditing={() => form.setFocus('password')}

@@ -1,12 +1,95 @@
-import type { ReactNode } from 'react';
-
-import { AppText } from '@/components/ui/AppText';
+import { EmptyState } from '@/components/ui/EmptyState';
+import { FloatingButton } from '@/components/ui/FloatingButton';
+import { IconButton } from '@/components/ui/IconButton';
+import { LargeTitleHeader } from '@/components/ui/LargeTitleHeader';
+import { ListSkeleton } from '@/components/ui/ListSkeleton';
+import { NewProjectSheet } from '@/components/projects/NewProjectSheet';
+import type { Project } from '@/services/projects.service';
+import { ProjectList } from '@/components/projects/ProjectList';
+import { QueryView } from '@/components/common/QueryView';
+import { type ReactNode, useState } from 'react';
 import { Screen } from '@/components/ui/Screen';
+import { useAppNavigation } from '@/navigation/useAppNavigation';
+import { useCurrentUser } from '@/contexts/SessionContext';
+import { useIsOnline } from '@/contexts/ConnectionContext';
+import { useProjects } from '@/hooks/projects/useProjects';
+import { useTranslation } from 'react-i18next';
+import { useVisibleRefetchInterval } from '@/hooks/common/useVisibleRefetchInterval';
+import FolderKanban from 'lucide-react-native/icons/folder-kanban';
+import Plus from 'lucide-react-native/icons/plus';
+import Users from 'lucide-react-native/icons/users';
 
 export function ProjectListScreen(): ReactNode {
+  const { t } = useTranslation(['projects', 'team', 'common']);
+  const navigation = useAppNavigation();
+  const isOnline = useIsOnline();
+  const { permissions, workspace } = useCurrentUser();
+  const query = useProjects({ refetchInterval: useVisibleRefetchInterval() });
+  const [isFormOpen, setIsFormOpen] = useState(false);
+
+  const newProjectAction = {
+    label: t('create.title'),
+    onPress: () => setIsFormOpen(true),
+    disabled: !isOnline,
+  };
+
+  function openCreatedProject(project: Project): void {
+    setIsFormOpen(false);
+    navigation.navigate('ProjectBoard', { projectId: project.id });
+  }
+
+  const emptyState = permissions.canManageProjects ? (
+    <EmptyState
+      icon={FolderKanban}
+      title={t('empty.ownerTitle')}
+      message={t('empty.ownerMessage')}
+      action={newProjectAction}
+      secondaryAction={{
+        label: t('team:invite.title'),
+        onPress: () => navigation.navigate('InviteMember'),
+      }}
+    />
+  ) : (
+    <EmptyState
+      icon={FolderKanban}
+      title={t('empty.title')}
+      message={t('empty.message')}
+      action={{ label: t('empty.askOwner'), onPress: () => navigation.navigate('NewChat') }}
+    />
+  );
+
   return (
     <Screen>
-      <AppText>ProjectListScreen</AppText>
+      <LargeTitleHeader
+        title={t('common:tabs.projects')}
+        subtitle={workspace?.name}
+        actions={
+          permissions.canManageMembers && (
+            <IconButton
+              icon={Users}
+              label={t('team:members.title')}
+              onPress={() => navigation.navigate('Members')}
+            />
+          )
+        }
+      />
+      <QueryView query={query} skeleton={<ListSkeleton variant="card" rowCount={4} />}>
+        {(projects) =>
+          projects.length > 0 ? (
+            <ProjectList projects={projects} onRefresh={query.refetch} />
+          ) : (
+            emptyState
+          )
+        }
+      </QueryView>
+      {permissions.canManageProjects && !!query.data?.length && (
+        <FloatingButton icon={Plus} {...newProjectAction} />
+      )}
+      <NewProjectSheet
+        isOpen={isFormOpen}
+        onClose={() => setIsFormOpen(false)}
+        onCreated={openCreatedProject}
+      />
     </Screen>
   );
 }

@@ -1,12 +1,96 @@
+import { Button } from '@/components/ui/Button';
+import { FormErrorNotice } from '@/components/common/FormErrorNotice';
+import { FormScrollView } from '@/components/ui/FormScrollView';
+import { FormTextField } from '@/components/common/FormTextField';
+import { Icon } from '@/components/ui/Icon';
+import { IconTile } from '@/components/ui/IconTile';
+import { ListRow } from '@/components/ui/ListRow';
+import { Notice } from '@/components/ui/Notice';
 import type { ReactNode } from 'react';
-
-import { AppText } from '@/components/ui/AppText';
+import { RowGroup } from '@/components/ui/RowGroup';
 import { Screen } from '@/components/ui/Screen';
+import { ScreenHeader } from '@/components/ui/ScreenHeader';
+import { ScreenIntro } from '@/components/common/ScreenIntro';
+import { useAccountDeletionForm } from '@/hooks/auth/useAccountForms';
+import { useAppNavigation } from '@/navigation/useAppNavigation';
+import { useCurrentUser } from '@/contexts/SessionContext';
+import { useIsOnline } from '@/contexts/ConnectionContext';
+import { useMembers } from '@/hooks/members/useMembers';
+import { useToast } from '@/components/ui/ToastProvider';
+import { useTranslation } from 'react-i18next';
+import EyeOff from 'lucide-react-native/icons/eye-off';
+import MessagesSquare from 'lucide-react-native/icons/messages-square';
+import SquareCheck from 'lucide-react-native/icons/square-check';
+import UserX from 'lucide-react-native/icons/user-x';
+
+const CONSEQUENCES = [
+  { key: 'profile', icon: EyeOff },
+  { key: 'messages', icon: MessagesSquare },
+  { key: 'tasks', icon: SquareCheck },
+] as const;
 
 export function DeleteAccountScreen(): ReactNode {
+  const { t } = useTranslation(['settings', 'team']);
+  const navigation = useAppNavigation();
+  const toast = useToast();
+  const isOnline = useIsOnline();
+  const user = useCurrentUser();
+  const { data: members = [] } = useMembers();
+  const { form, submitForm, isSubmitting, error } = useAccountDeletionForm(() =>
+    toast.showSuccess(t('deletion.done')),
+  );
+  const owners = members.filter(({ role }) => role === 'owner');
+  const isOnlyOwner = owners.length === 1 && owners[0]?.id === user.id;
+
   return (
     <Screen>
-      <AppText>DeleteAccountScreen</AppText>
+      <ScreenHeader title={t('deletion.title')} onBack={navigation.goBack} />
+      <FormScrollView>
+        <ScreenIntro
+          picture={<IconTile icon={UserX} tone="red" shape="circle" size="lg" />}
+          title={t('deletion.heading')}
+          message={user.email}
+        />
+        <RowGroup>
+          {CONSEQUENCES.map(({ key, icon }) => (
+            <ListRow
+              key={key}
+              title={t(`deletion.${key}`)}
+              titleLineCount={5}
+              leading={<Icon icon={icon} color="muted" />}
+            />
+          ))}
+        </RowGroup>
+        {isOnlyOwner ? (
+          <Notice
+            kind="warning"
+            message={t('team:errors.last_owner')}
+            action={{
+              label: t('team:members.title'),
+              onPress: () => navigation.navigate('Members'),
+            }}
+          />
+        ) : (
+          <>
+            <FormErrorNotice error={error} />
+            <FormTextField
+              control={form.control}
+              name="currentPassword"
+              label={t('deletion.password')}
+              isPassword
+              autoComplete="current-password"
+              returnKeyType="done"
+            />
+            <Button
+              variant="danger"
+              label={t('deletion.submit')}
+              onPress={submitForm}
+              isLoading={isSubmitting}
+              disabled={!isOnline}
+            />
+          </>
+        )}
+      </FormScrollView>
     </Screen>
   );
 }

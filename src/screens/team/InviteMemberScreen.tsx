@@ -1,12 +1,42 @@
-import type { ReactNode } from 'react';
-
-import { AppText } from '@/components/ui/AppText';
+import type { Invitation } from '@/services/team.service';
+import { InvitationConfirmation } from '@/components/team/InvitationConfirmation';
+import { InvitationForm } from '@/components/team/InvitationForm';
+import { type ReactNode, useState } from 'react';
 import { Screen } from '@/components/ui/Screen';
+import { ScreenHeader } from '@/components/ui/ScreenHeader';
+import { UnavailableState } from '@/components/ui/UnavailableState';
+import { useAppNavigation } from '@/navigation/useAppNavigation';
+import { useCurrentUser } from '@/contexts/SessionContext';
+import { useTranslation } from 'react-i18next';
 
 export function InviteMemberScreen(): ReactNode {
+  const { t } = useTranslation(['team', 'common']);
+  const navigation = useAppNavigation();
+  const { permissions } = useCurrentUser();
+  const [invitation, setInvitation] = useState<Invitation>();
+
+  if (!permissions.canManageMembers) {
+    return (
+      <Screen>
+        <ScreenHeader title={t('invite.title')} backIcon="close" onBack={navigation.goBack} />
+        <UnavailableState
+          title={t('common:errors.not_allowed')}
+          message={t('invite.ownersOnly')}
+          onBack={navigation.goBack}
+        />
+      </Screen>
+    );
+  }
   return (
     <Screen>
-      <AppText>InviteMemberScreen</AppText>
+      {invitation ? (
+        <InvitationConfirmation
+          invitation={invitation}
+          onInviteAnother={() => setInvitation(undefined)}
+        />
+      ) : (
+        <InvitationForm onCreated={setInvitation} />
+      )}
     </Screen>
   );
 }

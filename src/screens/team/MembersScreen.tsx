@@ -1,12 +1,42 @@
+import { IconButton } from '@/components/ui/IconButton';
+import { ListSkeleton } from '@/components/ui/ListSkeleton';
+import { MemberDirectory } from '@/components/team/MemberDirectory';
+import { QueryView } from '@/components/common/QueryView';
 import type { ReactNode } from 'react';
-
-import { AppText } from '@/components/ui/AppText';
 import { Screen } from '@/components/ui/Screen';
+import { ScreenHeader } from '@/components/ui/ScreenHeader';
+import { useAppNavigation } from '@/navigation/useAppNavigation';
+import { useCurrentUser } from '@/contexts/SessionContext';
+import { useMembers } from '@/hooks/members/useMembers';
+import { useTranslation } from 'react-i18next';
+import UserPlus from 'lucide-react-native/icons/user-plus';
 
 export function MembersScreen(): ReactNode {
+  const { t } = useTranslation('team');
+  const navigation = useAppNavigation();
+  const { permissions, workspace } = useCurrentUser();
+  const query = useMembers();
+
   return (
     <Screen>
-      <AppText>MembersScreen</AppText>
+      <ScreenHeader
+        title={t('members.title')}
+        subtitle={workspace?.name}
+        onBack={navigation.goBack}
+        actions={
+          permissions.canManageMembers && (
+            <IconButton
+              icon={UserPlus}
+              variant="tinted"
+              label={t('invite.title')}
+              onPress={() => navigation.navigate('InviteMember')}
+            />
+          )
+        }
+      />
+      <QueryView query={query} skeleton={<ListSkeleton />}>
+        {(members) => <MemberDirectory members={members} onRefresh={query.refetch} />}
+      </QueryView>
     </Screen>
   );
 }

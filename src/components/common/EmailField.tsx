@@ -1,0 +1,19 @@
+import { FormTextField } from './FormTextField';
+import type { ReactNode, ComponentProps } from 'react';
+import Mail from 'lucide-react-native/icons/mail';
+import type { FieldValues } from 'react-hook-form';
+
+export function EmailField<Values extends FieldValues>(
+  props: ComponentProps<typeof FormTextField<Values>>,
+): ReactNode {
+  return (
+    <FormTextField
+      icon={Mail}
+      inputMode="email"
+      autoCapitalize="none"
+      autoCorrect={false}
+      errorNamespace="auth"
+      {...props}
+    />
+  );
+}

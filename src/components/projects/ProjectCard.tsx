@@ -1,0 +1,80 @@
+import { AppText } from '@/components/ui/AppText';
+import { AvatarStack } from '@/components/ui/AvatarStack';
+import { Card } from '@/components/ui/Card';
+import { Icon } from '@/components/ui/Icon';
+import { ProgressBar } from '@/components/ui/ProgressBar';
+import { ProjectPicture } from './ProjectPicture';
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+import { useAvatarPerson } from '@/hooks/members/useAvatarPerson';
+import { useLanguageName } from '@/hooks/common/useLanguageName';
+import { useMembersById } from '@/hooks/members/useMembers';
+import { useStyles } from './ProjectCard.styles';
+import { useTranslation } from 'react-i18next';
+import ChevronRight from 'lucide-react-native/icons/chevron-right';
+import type { Project, ProjectTaskCounts } from '@/services/projects.service';
+
+interface ProjectCardProps {
+  project: Project;
+  /** Undefined until the counts have loaded. */
+  counts: Omit<ProjectTaskCounts, 'projectId'> | undefined;
+  onPress: () => void;
+  onLongPress: () => void;
+}
+
+export function ProjectCard({
+  project,
+  counts,
+  onPress,
+  onLongPress,
+}: ProjectCardProps): ReactNode {
+  const { t } = useTranslation('projects');
+  const styles = useStyles();
+  const getLanguageName = useLanguageName();
+  const toAvatarPerson = useAvatarPerson();
+  const membersById = useMembersById();
+
+  const people = project.memberIds.flatMap((id) => membersById[id] ?? []).map(toAvatarPerson);
+  const summary = `${t('memberCount', { count: project.memberIds.length })} · ${getLanguageName(project.language)}`;
+  const doneCount = counts?.doneCount ?? 0;
+  const taskCount = doneCount + (counts?.openCount ?? 0);
+  const progressText =
+    taskCount > 0 ? t('progress', { doneCount, count: taskCount }) : t('noTasks');
+
+  return (
+    <Card
+      label={[project.name, summary, counts && progressText].filter(Boolean).join(', ')}
+      onPress={onPress}
+      onLongPress={onLongPress}
+      style={styles.card}
+    >
+      <View style={styles.row}>
+        <ProjectPicture project={project} />
+        <View style={styles.texts}>
+          <AppText variant="title" numberOfLines={2}>
+            {project.name}
+          </AppText>
+          <AppText variant="caption" color="muted" numberOfLines={1}>
+            {summary}
+          </AppText>
+        </View>
+        <Icon icon={ChevronRight} size="sm" color="muted" />
+      </View>
+      {!project.archived && (
+        <View style={styles.row}>
+          <View style={styles.progress}>
+            {counts && (
+              <AppText variant="caption" color="secondary">
+                {progressText}
+              </AppText>
+            )}
+            {taskCount > 0 && (
+              <ProgressBar progress={doneCount / taskCount} label={progressText} tone="green" />
+            )}
+          </View>
+          <AvatarStack people={people} maxCount={3} />
+        </View>
+      )}
+    </Card>
+  );
+}

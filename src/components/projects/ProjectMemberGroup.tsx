@@ -1,0 +1,83 @@
+import { MemberRow } from '@/components/inbox/MemberRow';
+import { AddProjectMembersSheet } from './AddProjectMembersSheet';
+import { IconButton } from '@/components/ui/IconButton';
+import { IconTile } from '@/components/ui/IconTile';
+import { ListRow } from '@/components/ui/ListRow';
+import type { Member } from '@/api/types';
+import type { Project } from '@/services/projects.service';
+import { type ReactNode, useState } from 'react';
+import { RowGroup } from '@/components/ui/RowGroup';
+import { useConfirm } from '@/components/ui/ConfirmProvider';
+import { useIsOnline } from '@/contexts/ConnectionContext';
+import { useMembers } from '@/hooks/members/useMembers';
+import { useProjectActions } from '@/hooks/projects/useProjectActions';
+import { useTranslation } from 'react-i18next';
+import UserMinus from 'lucide-react-native/icons/user-minus';
+import UserPlus from 'lucide-react-native/icons/user-plus';
+import { isInEveryProject } from '@/utils/roles';
+
+export function ProjectMemberGroup({ project }: { project: Project }): ReactNode {
+  const { t } = useTranslation(['projects', 'common']);
+  const confirm = useConfirm();
+  const isOnline = useIsOnline();
+  const { data: members = [] } = useMembers();
+  const { addMembers, removeMember } = useProjectActions(project);
+  const [isAddSheetOpen, setIsAddSheetOpen] = useState(false);
+
+  const isProjectMember = (member: Member) => project.memberIds.includes(member.id);
+
+  async function confirmRemoval({ id, displayName }: Member): Promise<void> {
+    const isConfirmed = await confirm({
+      title: t('members.removeTitle', { name: displayName }),
+      message: t('members.removeMessage'),
+      confirmLabel: t('common:actions.remove'),
+      isDestructive: true,
+    });
+    if (isConfirmed) {
+      removeMember(id);
+    }
+  }
+
+  return (
+    <>
+      <RowGroup
+        title={t('memberCount', { count: project.memberIds.length })}
+        footer={t('members.footer')}
+      >
+        {project.canManageMembers && (
+          <ListRow
+            title={t('members.add')}
+            leading={<IconTile icon={UserPlus} shape="circle" />}
+            onPress={() => setIsAddSheetOpen(true)}
+            disabled={!isOnline}
+          />
+        )}
+        {members.filter(isProjectMember).map((member) => (
+          <MemberRow
+            key={member.id}
+            member={member}
+            action={
+              project.canManageMembers &&
+              !isInEveryProject(member.role) && (
+                <IconButton
+                  icon={UserMinus}
+                  color="muted"
+                  iconSize="md"
+                  label={t('members.remove', { name: member.displayName })}
+                  onPress={() => void confirmRemoval(member)}
+                  disabled={!isOnline}
+                />
+              )
+            }
+          />
+        ))}
+      </RowGroup>
+      <AddProjectMembersSheet
+        isOpen={isAddSheetOpen}
+        onClose={() => setIsAddSheetOpen(false)}
+        candidates={members.filter((member) => !isProjectMember(member))}
+        onAdd={addMembers}
+      />
+    </>
+  );
+}

@@ -1,0 +1,15 @@
+import { ProjectPicture } from './ProjectPicture';
+import { useProjects } from '@/hooks/projects/useProjects';
+import type { SheetOption } from '@/components/ui/OptionList';
+
+/** The projects that are not archived, as the options of a sheet. */
+export function useProjectOptions(): SheetOption<string>[] {
+  const { data: projects = [] } = useProjects();
+  return projects
+    .filter((project) => !project.archived)
+    .map((project) => ({
+      value: project.id,
+      label: project.name,
+      leading: <ProjectPicture project={project} />,
+    }));
+}

@@ -1,0 +1,93 @@
+import { ActionSheet, type SheetAction } from '@/components/ui/ActionSheet';
+import type { Member } from '@/api/types';
+import { PersonRow } from '@/components/ui/PersonRow';
+import { type ReactNode, useState } from 'react';
+import { RoleBadge } from './RoleBadge';
+import { RoleSheet } from './RoleSheet';
+import { RowGroup } from '@/components/ui/RowGroup';
+import { useAvatarPerson } from '@/hooks/members/useAvatarPerson';
+import { useCurrentUser } from '@/contexts/SessionContext';
+import { useIsOnline } from '@/contexts/ConnectionContext';
+import { useMemberActions } from '@/hooks/team/useMemberActions';
+import { useOpenDirectChat } from '@/hooks/inbox/useOpenDirectChat';
+import { useTranslation } from 'react-i18next';
+import MessageCircle from 'lucide-react-native/icons/message-circle';
+import ShieldCheck from 'lucide-react-native/icons/shield-check';
+import UserMinus from 'lucide-react-native/icons/user-minus';
+
+interface MemberGroupProps {
+  title: string;
+  members: Member[];
+}
+
+export function MemberGroup({ title, members }: MemberGroupProps): ReactNode {
+  const { t } = useTranslation(['team', 'common']);
+  const user = useCurrentUser();
+  const isOnline = useIsOnline();
+  const toAvatarPerson = useAvatarPerson();
+  const directChat = useOpenDirectChat();
+  const { changeRole, removeMember } = useMemberActions();
+  const [openSheet, setOpenSheet] = useState<{ kind: 'actions' | 'role'; memberId: string }>();
+  const selectedMember = members.find(({ id }) => id === openSheet?.memberId);
+  const closeSheet = () => setOpenSheet(undefined);
+
+  function getActions(member: Member): SheetAction[] {
+    const isOtherPerson = member.id !== user.id;
+    const { canManageMembers } = user.permissions;
+    const actions = [
+      isOtherPerson && {
+        label: t('member.sendMessage'),
+        icon: MessageCircle,
+        onPress: () => directChat.mutate(member.id),
+      },
+      canManageMembers && {
+        label: t('member.changeRole'),
+        icon: ShieldCheck,
+        onPress: () => setOpenSheet({ kind: 'role', memberId: member.id }),
+      },
+      canManageMembers &&
+        isOtherPerson && {
+          label: t('member.remove'),
+          icon: UserMinus,
+          onPress: () => void removeMember(member),
+          isDestructive: true,
+        },
+    ];
+    return actions.flatMap((action) => (action ? { ...action, disabled: !isOnline } : []));
+  }
+
+  function renderMember(member: Member): ReactNode {
+    const name =
+      member.id === user.id ? t('member.you', { name: member.displayName }) : member.displayName;
+    const openActions = () => setOpenSheet({ kind: 'actions', memberId: member.id });
+    return (
+      <PersonRow
+        key={member.id}
+        person={toAvatarPerson(member)}
+        title={name}
+        subtitle={member.email ?? undefined}
+        label={`${name}, ${t(`common:roles.${member.role}`)}`}
+        trailing={<RoleBadge role={member.role} />}
+        onPress={getActions(member).length > 0 ? openActions : undefined}
+      />
+    );
+  }
+
+  return (
+    <>
+      {members.length > 0 && <RowGroup title={title}>{members.map(renderMember)}</RowGroup>}
+      <ActionSheet
+        isOpen={!!selectedMember && openSheet?.kind === 'actions'}
+        onClose={closeSheet}
+        title={selectedMember?.displayName}
+        actions={selectedMember ? getActions(selectedMember) : []}
+      />
+      <RoleSheet
+        isOpen={!!selectedMember && openSheet?.kind === 'role'}
+        onClose={closeSheet}
+        selectedRole={selectedMember?.role}
+        onSelect={(role) => selectedMember && void changeRole(selectedMember, role)}
+      />
+    </>
+  );
+}
