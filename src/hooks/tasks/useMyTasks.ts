@@ -1,0 +1,58 @@
+import { useCurrentUser } from '@/contexts/SessionContext';
+import type { Task } from '@/services/tasks.service';
+
+import { combineLists, type SectionsQuery, type TaskList, useTaskList } from './useTaskList';
+
+const DUE_GROUPS = ['overdue', 'today', 'upcoming', 'undated'] as const;
+
+export type MyTasksGroup = (typeof DUE_GROUPS)[number] | 'review';
+
+interface MyTasksSection {
+  group: MyTasksGroup;
+  tasks: Task[];
+  nextPage: TaskList['nextPage'];
+}
+
+function getDueGroup({ dueDate }: Task, today: string): MyTasksGroup {
+  if (dueDate === null) {
+    return 'undated';
+  }
+  if (dueDate === today) {
+    return 'today';
+  }
+  return dueDate < today ? 'overdue' : 'upcoming';
+}
+
+/** Only sections that hold a task. */
+export function useMyTasks(today: string): SectionsQuery<MyTasksSection> {
+  const user = useCurrentUser();
+  const assignedList = useTaskList({ assigneeId: user.id, isOpen: true, sort: 'dueDate' });
+  const reviewList = useTaskList({
+    status: 'review',
+    canClose: true,
+    isOpen: true,
+    sort: 'dueDate',
+  });
+
+  const reviewTasks = reviewList.tasks ?? [];
+  const reviewIds = new Set(reviewTasks.map(({ id }) => id));
+  const assignedTasks = assignedList.tasks ?? [];
+  // The list is sorted by due date, so its next page continues the group of its last task.
+  const lastTask = assignedTasks.at(-1);
+  const incompleteGroup = lastTask ? getDueGroup(lastTask, today) : 'upcoming';
+
+  const sections: MyTasksSection[] = [
+    ...DUE_GROUPS.map((group) => ({
+      group,
+      tasks: assignedTasks.filter(
+        (task) => getDueGroup(task, today) === group && !reviewIds.has(task.id),
+      ),
+      nextPage: group === incompleteGroup ? assignedList.nextPage : undefined,
+    })),
+    { group: 'review', tasks: reviewTasks, nextPage: reviewList.nextPage },
+  ];
+  return combineLists(
+    [assignedList, reviewList],
+    sections.filter(({ tasks, nextPage }) => tasks.length > 0 || nextPage),
+  );
+}

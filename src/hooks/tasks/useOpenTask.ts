@@ -1,0 +1,16 @@
+import { useQueryClient } from '@tanstack/react-query';
+
+import { useAppNavigation } from '@/navigation/useAppNavigation';
+import type { Task } from '@/services/tasks.service';
+
+import { taskKeys } from './taskCache';
+
+/** Opens Task detail with a listed row, so that it shows at once and also offline. */
+export function useOpenTask(): (task: Task) => void {
+  const queryClient = useQueryClient();
+  const navigation = useAppNavigation();
+  return (task) => {
+    queryClient.setQueryData(taskKeys.detail(task.id), task);
+    navigation.navigate('TaskDetail', { taskId: task.id });
+  };
+}
