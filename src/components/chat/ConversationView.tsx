@@ -11,7 +11,7 @@ import { useMessage } from '@/hooks/chat/useMessage';
 import { useTargetMessage } from '@/hooks/chat/useTargetMessage';
 import { useRoom } from '@/hooks/common/useRoom';
 import { useConversation } from '@/hooks/inbox/useConversation';
-import { useOpenConversation } from '@/hooks/notifications/useOpenConversation';
+import { useNotificationSuppression } from '@/hooks/notifications/useNotificationSuppression';
 import type { Message } from '@/services/messages.service';
 
 import { ConversationContent } from './ConversationContent';
@@ -42,7 +42,7 @@ export function ConversationView({
     messageId,
   );
 
-  useOpenConversation(conversationId);
+  useNotificationSuppression(conversationId);
   useRoom('conversation', conversationId, () => {
     // A member has received the events all along, in the user's room.
     if (!conversationQuery.data?.isMember) {

@@ -21,6 +21,8 @@ export function useMentionSuggestions(
     return [];
   }
   return candidates
-    .filter(({ displayName }) => ` ${normalizeText(displayName)}`.includes(` ${normalizeText(query)}`))
+    .filter(({ displayName }) =>
+      ` ${normalizeText(displayName)}`.includes(` ${normalizeText(query)}`),
+    )
     .sort((first, second) => first.displayName.localeCompare(second.displayName));
 }

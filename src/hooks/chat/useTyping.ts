@@ -1,9 +1,23 @@
 import { useEffect, useState } from 'react';
+import { useThrottledCallback } from 'use-debounce';
 
+import { useSocketClient } from '@/contexts/ConnectionContext';
 import { useSocketEvent } from '@/hooks/common/useSocketEvent';
 import { getScopeId, type MessageScope } from '@/services/messages.service';
 
+const NOTICE_INTERVAL_MS = 3_000;
 const TYPING_TIMEOUT_MS = 5_000;
+
+/** Returns a function to call on each keystroke. */
+export function useTypingNotice({ conversationId, parentId }: MessageScope): () => void {
+  const socketClient = useSocketClient();
+
+  return useThrottledCallback(
+    () => socketClient.sendEvent('typing.start', { conversationId, parentId }),
+    NOTICE_INTERVAL_MS,
+    { trailing: false },
+  );
+}
 
 interface Typist {
   userId: string;

@@ -13,6 +13,7 @@ import { useCurrentUser } from '@/contexts/SessionContext';
 import type { AttachmentUploads } from '@/hooks/attachments/useAttachmentUploads';
 import { addOutboxEntry } from '@/hooks/chat/outbox';
 import { saveDraft, takeDraft, useDraft } from '@/hooks/chat/useDraft';
+import { useTypingNotice } from '@/hooks/chat/useTyping';
 import type { CompletedUpload } from '@/services/attachments.service';
 import { getScopeId, type MessageScope } from '@/services/messages.service';
 import { type Draft, serializeDraft } from '@/utils/chat/draft';
@@ -33,11 +34,15 @@ export function SendForm({ scope, uploads, autoFocus, onSent }: SendFormProps): 
   const isOnline = useIsOnline();
   const scopeId = getScopeId(scope);
   const draft = useDraft(scopeId);
+  const sendTypingNotice = useTypingNotice(scope);
   const [isWaitingForUploads, setIsWaitingForUploads] = useState(false);
   const hasFiles = uploads.items.length > 0;
 
   function changeDraft(changedDraft: Draft) {
     saveDraft(scopeId, changedDraft);
+    if (changedDraft.text) {
+      sendTypingNotice();
+    }
   }
 
   function sendDraft(completedUploads: CompletedUpload[]) {
