@@ -2,8 +2,13 @@
 
 import re
 import unicodedata
+from bisect import bisect_right
+from itertools import accumulate
 
 MAX_TOKEN_LENGTH = 64
+# A tsvector holds 1 MB, including 4 bytes per token. Later tokens of a larger text are dropped.
+MAX_VECTOR_BYTES = 900_000
+TOKEN_OVERHEAD_BYTES = 4
 UNDECOMPOSED_LETTERS = str.maketrans({"ł": "l", "ø": "o", "đ": "d", "ı": "i"})
 UNSPACED_SCRIPT_RANGES = "\u3040-\u30ff\u3400-\u4dbf\u4e00-\u9fff"
 WORD_PATTERN = re.compile(rf"([{UNSPACED_SCRIPT_RANGES}]+)|([^\W_{UNSPACED_SCRIPT_RANGES}]+)")
@@ -26,4 +31,8 @@ def build_search_tokens(*texts: str) -> list[str]:
             tokens.append(word[:MAX_TOKEN_LENGTH])
         else:
             tokens.extend(unspaced_run[index : index + 2] for index in range(len(unspaced_run)))
-    return list(dict.fromkeys(tokens))
+    distinct_tokens = list(dict.fromkeys(tokens))
+    vector_sizes = accumulate(
+        len(token.encode()) + TOKEN_OVERHEAD_BYTES for token in distinct_tokens
+    )
+    return distinct_tokens[: bisect_right(list(vector_sizes), MAX_VECTOR_BYTES)]

@@ -82,7 +82,8 @@ def build_result(
     translated_title = translations.get((match.title_row_id, SourceField.TITLE))
     text = select_text(highlighter, match, translations)
     if match.kind is SearchKind.MESSAGE:
-        text = render_mentions(text, {user_id: names[user_id] for user_id in match.row["mentions"]})
+        mentioned_names = {user_id: names[user_id] for user_id in match.row["mentions"]}
+        text = render_mentions(text, mentioned_names).replace("`", "")
         title = translated_title or match.row["title"]
         title_segments = [TextSegment(text=title, is_match=False)]
     else:

@@ -4,6 +4,7 @@ import { View } from 'react-native';
 
 import type { Member } from '@/api/types';
 import { AppText } from '@/components/ui/AppText';
+import { FieldError } from '@/components/ui/FieldError';
 import { RowGroup } from '@/components/ui/RowGroup';
 import { SearchField } from '@/components/ui/SearchField';
 import { SelectionMark } from '@/components/ui/SelectionMark';
@@ -17,6 +18,7 @@ interface MemberPickerListProps {
   /** When set, the rows are checkboxes. */
   selectedIds?: string[];
   onPressMember: (member: Member) => void;
+  error?: string;
   disabled?: boolean;
 }
 
@@ -25,6 +27,7 @@ export function MemberPickerList({
   members,
   selectedIds,
   onPressMember,
+  error,
   disabled,
 }: MemberPickerListProps): ReactNode {
   const { t } = useTranslation(['inbox', 'ui']);
@@ -41,6 +44,7 @@ export function MemberPickerList({
         placeholder={t('searchPeople')}
         value={searchText}
       />
+      {!!error && <FieldError message={error} />}
       {matchingMembers.length === 0 ? (
         <AppText align="center" color="muted" style={styles.emptyMessage} variant="secondary">
           {t('ui:noMatches')}

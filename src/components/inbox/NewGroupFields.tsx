@@ -4,7 +4,6 @@ import { useTranslation } from 'react-i18next';
 
 import type { Member } from '@/api/types';
 import { FormTextField } from '@/components/common/FormTextField';
-import { FieldError } from '@/components/ui/FieldError';
 import { useErrorMessages } from '@/hooks/common/useErrorMessages';
 import type { NewGroupValues } from '@/hooks/inbox/useGroupForms';
 import { toggleValue } from '@/utils/toggleValue';
@@ -23,7 +22,6 @@ export function NewGroupFields({ control, candidates }: NewGroupFieldsProps): Re
     field: { value: memberIds, onChange },
     fieldState,
   } = useController({ control, name: 'memberIds' });
-  const errorMessage = getFieldMessage(fieldState.error);
 
   function toggleMember(member: Member): void {
     onChange(toggleValue(memberIds, member.id));
@@ -39,8 +37,12 @@ export function NewGroupFields({ control, candidates }: NewGroupFieldsProps): Re
         placeholder={t('newChat.namePlaceholder')}
         returnKeyType="done"
       />
-      {!!errorMessage && <FieldError message={errorMessage} />}
-      <MemberPickerList members={candidates} onPressMember={toggleMember} selectedIds={memberIds} />
+      <MemberPickerList
+        error={getFieldMessage(fieldState.error)}
+        members={candidates}
+        onPressMember={toggleMember}
+        selectedIds={memberIds}
+      />
     </>
   );
 }

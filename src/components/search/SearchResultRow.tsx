@@ -6,6 +6,7 @@ import { MemberAvatar } from '@/components/common/MemberAvatar';
 import { ConversationPicture } from '@/components/inbox/ConversationPicture';
 import { InboxRow } from '@/components/inbox/InboxRow';
 import { IconTile } from '@/components/ui/IconTile';
+import { useCurrentUser } from '@/contexts/SessionContext';
 import { useMemberNames } from '@/hooks/chat/useMemberNames';
 import { useOpenConversation } from '@/hooks/inbox/useOpenConversation';
 import { useAppNavigation } from '@/navigation/useAppNavigation';
@@ -32,8 +33,9 @@ function ResultPicture({ result }: SearchResultRowProps): ReactNode {
 
 /** What precedes the snippet: a chat's kind, a task's project or a message's author. */
 function useResultContext(result: SearchResult): string {
-  const { t } = useTranslation('inbox');
+  const { t } = useTranslation(['inbox', 'chat']);
   const { kind, conversationKind, personId, projectName, snippet } = result;
+  const user = useCurrentUser();
   const { getFirstName } = useMemberNames();
 
   switch (kind) {
@@ -44,7 +46,7 @@ function useResultContext(result: SearchResult): string {
     case 'wiki_page':
       return '';
     case 'message':
-      return personId ? `${getFirstName(personId)}: ` : '';
+      return `${personId && personId !== user.id ? getFirstName(personId) : t('chat:you')}: `;
   }
 }
 
