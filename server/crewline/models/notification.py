@@ -82,11 +82,11 @@ class Delivery(Base):
     conversation_id: Mapped[UUID] = mapped_column(
         ForeignKey("conversations.id", ondelete="CASCADE"), index=True
     )
-    message_id: Mapped[UUID | None] = mapped_column(
-        ForeignKey("messages.id", ondelete="CASCADE"), index=True
-    )
+    # `message_id` and `actor_id` have no foreign key, which sending a message would check once per
+    # recipient. A message row is deleted only with its conversation, and a user row never.
+    message_id: Mapped[UUID | None]
     # Who caused the event. Null for a due-soon notice.
-    actor_id: Mapped[UUID | None] = mapped_column(ForeignKey("users.id"))
+    actor_id: Mapped[UUID | None]
     # An assignment notification that tells an owner or manager about a client's new task.
     is_client_task: Mapped[bool] = mapped_column(default=False)
     task_status: Mapped[TaskStatus | None]
