@@ -47,5 +47,5 @@ export function tapNotification(page: Page, notificationId: string): Promise<voi
 
 export async function openNotificationSettings(page: Page, t: TFunction): Promise<void> {
   await page.getByRole('tab', { name: t('common:tabs.profile') }).click();
-  await page.getByRole('button', { name: t('notifications:title') }).click();
+  await page.getByRole('button', { name: t('settings:profile.notifications') }).click();
 }

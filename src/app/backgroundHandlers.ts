@@ -1,7 +1,6 @@
-import { configureApiClient } from '@/api/apiClient';
+import { configureApiClient, hasApiToken } from '@/api/apiClient';
 import type { DeviceAdapters } from '@/device/deviceAdapters';
 import { getInterfaceLanguage } from '@/locales/i18n';
-import { navigationRef } from '@/navigation/navigationRef';
 import { activateAccountStorage } from '@/services/accountStorage';
 import { fetchUnreadConversationIds } from '@/services/conversations.service';
 import { receiveMissedNotifications } from '@/services/notificationLog';
@@ -17,7 +16,7 @@ async function showMissedNotifications({
     return;
   }
   // A mounted app has configured the client itself, with its handler for a refused token.
-  if (!navigationRef.isReady()) {
+  if (!hasApiToken()) {
     configureApiClient({ serverUrl: session.serverUrl, token: session.token });
     activateAccountStorage(session.user.id);
   }
