@@ -1,5 +1,5 @@
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
-import type { ReactNode } from 'react';
+import { type ReactNode, useState } from 'react';
 
 import { useCurrentUser } from '@/contexts/SessionContext';
 import type { RootStackParams } from '@/navigation/routes';
@@ -38,13 +38,19 @@ export function SignedOutNavigator(): ReactNode {
 
 export function SignedInNavigator(): ReactNode {
   const { workspace } = useCurrentUser();
+  // A workspace that was just created has no conversations, and Projects shows what to do next.
+  const [isFirstRun] = useState(workspace === null);
 
   // With `getId`, navigating to another row opens a new screen instead of reusing the open one.
   return (
     <Stack.Navigator screenOptions={{ headerShown: false }}>
       {workspace ? (
         <>
-          <Stack.Screen name="Tabs" component={TabNavigator} />
+          <Stack.Screen
+            name="Tabs"
+            component={TabNavigator}
+            initialParams={isFirstRun ? { screen: 'ProjectsTab' } : undefined}
+          />
           <Stack.Screen
             name="TaskDetail"
             component={TaskDetailScreen}

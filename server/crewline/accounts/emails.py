@@ -17,7 +17,7 @@ def build_reset_email(session: Session, reset: PasswordReset) -> AddressedEmail:
         subject=get_text("reset_email.subject"),
         heading=get_text("reset_email.subject"),
         paragraphs=[get_text("reset_email.body", email=user.email)],
-        action_label=get_text("reset.title"),
+        action_label=get_text("reset_email.action"),
         action_url=build_link_url("reset", reset),
         footer=get_text("reset_email.footer"),
     )
