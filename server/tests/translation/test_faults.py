@@ -1,8 +1,10 @@
 import pytest
 
 from crewline.core.redis import build_redis_key, get_redis
+from crewline.settings import get_settings
 from crewline.translation.work_queue import MAX_ATTEMPT_COUNT
-from dev.loopback import find_free_port
+from dev.loopback import find_free_port, wait_until
+from dev.processes import WORKER_COMMAND, run_process
 from dev.stand_ins.translation import Behavior
 from tests.translation.helpers import (
     LONG_ENGLISH_TEXT,
@@ -200,3 +202,19 @@ def test_reading_recovers_a_lost_job(engine, chat, run_jobs):
     run_jobs()
 
     assert chat.list_displays() == [("Guten Morgen", "translated")]
+
+
+@pytest.mark.integration
+def test_sweep_resumes_the_work_of_a_killed_worker(engine, chat, run_jobs, tmp_path):
+    engine.is_answering = False
+    chat.send("Good morning")
+    environment = {"TRANSLATION_URL": get_settings().translation_url}
+    with run_process(WORKER_COMMAND, environment, tmp_path / "worker.log"):
+        wait_until(lambda: engine.translate_requests, timeout_seconds=120)
+    engine.is_answering = True
+
+    def is_translated_after_sweep():
+        run_sweep(run_jobs)
+        return chat.list_displays() == [("Guten Morgen", "translated")]
+
+    assert wait_until(is_translated_after_sweep)
