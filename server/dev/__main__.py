@@ -6,12 +6,14 @@ from typing import Annotated
 import psycopg
 import typer
 import uvicorn
+from alembic import command
+from alembic.config import Config
 from redis import RedisError
 from sqlalchemy import make_url
 
 from crewline.cli import cli as operator_cli
 from crewline.core.celery_app import celery_app
-from crewline.core.migrations import upgrade_database
+from crewline.core.migrations import ALEMBIC_CONFIG_PATH, upgrade_database
 from crewline.core.redis import get_redis
 from crewline.models.registry import load_metadata
 from crewline.settings import get_settings
@@ -69,6 +71,13 @@ def delete_data() -> None:
     databases.drop_database(settings.database_url)
     databases.delete_redis_keys(settings.redis_url, settings.redis_key_prefix)
     shutil.rmtree(settings.storage_directory, ignore_errors=True)
+
+
+@cli.command("revision")
+def generate_migration(message: str) -> None:
+    """Write a migration for the difference between the models and the migrated database."""
+    upgrade_database()
+    command.revision(Config(ALEMBIC_CONFIG_PATH), message, autogenerate=True)
 
 
 @cli.command("api")
