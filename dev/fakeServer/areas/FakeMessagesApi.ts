@@ -17,6 +17,9 @@ type MessageFields = Partial<Message> & Pick<Message, 'conversationId'>;
 
 /** Messages as the seeded user reads them. */
 export class FakeMessagesApi {
+  /** Runs once, after the next history page is built and before the app receives it. */
+  onNextPageBuilt: (() => void) | undefined;
+
   private readonly messages: Message[] = [];
 
   constructor(private readonly server: FakeServer) {
@@ -181,6 +184,8 @@ export class FakeMessagesApi {
     const firstPageEnd = Math.min(olderCount + Math.floor(limit / 2), messages.length);
     const [start = firstPageEnd - limit, end = firstPageEnd] =
       query.get('cursor')?.split(':').map(Number) ?? [];
+    this.onNextPageBuilt?.();
+    this.onNextPageBuilt = undefined;
     return {
       items: messages.slice(Math.max(start, 0), end).reverse(),
       nextCursor: start > 0 ? `${start - limit}:${start}` : null,
