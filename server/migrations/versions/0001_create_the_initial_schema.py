@@ -572,46 +572,6 @@ def upgrade() -> None:
         postgresql_where=sa.text("deleted_at IS NULL AND activity IS NULL"),
     )
     op.create_table(
-        "attachments",
-        sa.Column("id", sa.Uuid(), nullable=False),
-        sa.Column("owner_id", sa.Uuid(), nullable=False),
-        sa.Column(
-            "kind",
-            sa.Enum("image", "document", name="attachmentkind", native_enum=False, length=32),
-            nullable=False,
-        ),
-        sa.Column("file_name", sa.Text(), nullable=False),
-        sa.Column("mime_type", sa.Text(), nullable=False),
-        sa.Column("size_bytes", sa.Integer(), nullable=False),
-        sa.Column("storage_key", sa.Text(), nullable=False),
-        sa.Column("width", sa.Integer(), nullable=True),
-        sa.Column("height", sa.Integer(), nullable=True),
-        sa.Column("task_id", sa.Uuid(), nullable=True),
-        sa.Column("message_id", sa.Uuid(), nullable=True),
-        sa.Column("is_avatar", sa.Boolean(), nullable=False),
-        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
-        sa.ForeignKeyConstraint(
-            ["message_id"],
-            ["messages.id"],
-            name=op.f("fk_attachments_message_id"),
-            ondelete="SET NULL",
-        ),
-        sa.ForeignKeyConstraint(["owner_id"], ["users.id"], name=op.f("fk_attachments_owner_id")),
-        sa.ForeignKeyConstraint(
-            ["task_id"], ["tasks.id"], name=op.f("fk_attachments_task_id"), ondelete="SET NULL"
-        ),
-        sa.PrimaryKeyConstraint("id", name=op.f("pk_attachments")),
-    )
-    op.create_index(op.f("ix_attachments_message_id"), "attachments", ["message_id"], unique=False)
-    op.create_index(op.f("ix_attachments_task_id"), "attachments", ["task_id"], unique=False)
-    op.create_index(
-        "ix_attachments_unattached",
-        "attachments",
-        ["created_at"],
-        unique=False,
-        postgresql_where=sa.text("task_id IS NULL AND message_id IS NULL AND NOT is_avatar"),
-    )
-    op.create_table(
         "notification_deliveries",
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("user_id", sa.Uuid(), nullable=False),
@@ -665,18 +625,9 @@ def upgrade() -> None:
         sa.Column("next_attempt_at", sa.DateTime(timezone=True), nullable=True),
         sa.Column("sent_at", sa.DateTime(timezone=True), nullable=True),
         sa.ForeignKeyConstraint(
-            ["actor_id"], ["users.id"], name=op.f("fk_notification_deliveries_actor_id")
-        ),
-        sa.ForeignKeyConstraint(
             ["conversation_id"],
             ["conversations.id"],
             name=op.f("fk_notification_deliveries_conversation_id"),
-            ondelete="CASCADE",
-        ),
-        sa.ForeignKeyConstraint(
-            ["message_id"],
-            ["messages.id"],
-            name=op.f("fk_notification_deliveries_message_id"),
             ondelete="CASCADE",
         ),
         sa.ForeignKeyConstraint(
@@ -698,12 +649,6 @@ def upgrade() -> None:
         unique=False,
     )
     op.create_index(
-        op.f("ix_notification_deliveries_message_id"),
-        "notification_deliveries",
-        ["message_id"],
-        unique=False,
-    )
-    op.create_index(
         op.f("ix_notification_deliveries_user_id_sent_at_id"),
         "notification_deliveries",
         ["user_id", "sent_at", "id"],
@@ -716,6 +661,46 @@ def upgrade() -> None:
         ["conversation_id", "user_id", "due_date", "channel"],
         unique=True,
         postgresql_where=sa.text("due_date IS NOT NULL"),
+    )
+    op.create_table(
+        "attachments",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("owner_id", sa.Uuid(), nullable=False),
+        sa.Column(
+            "kind",
+            sa.Enum("image", "document", name="attachmentkind", native_enum=False, length=32),
+            nullable=False,
+        ),
+        sa.Column("file_name", sa.Text(), nullable=False),
+        sa.Column("mime_type", sa.Text(), nullable=False),
+        sa.Column("size_bytes", sa.Integer(), nullable=False),
+        sa.Column("storage_key", sa.Text(), nullable=False),
+        sa.Column("width", sa.Integer(), nullable=True),
+        sa.Column("height", sa.Integer(), nullable=True),
+        sa.Column("task_id", sa.Uuid(), nullable=True),
+        sa.Column("message_id", sa.Uuid(), nullable=True),
+        sa.Column("is_avatar", sa.Boolean(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["message_id"],
+            ["messages.id"],
+            name=op.f("fk_attachments_message_id"),
+            ondelete="SET NULL",
+        ),
+        sa.ForeignKeyConstraint(["owner_id"], ["users.id"], name=op.f("fk_attachments_owner_id")),
+        sa.ForeignKeyConstraint(
+            ["task_id"], ["tasks.id"], name=op.f("fk_attachments_task_id"), ondelete="SET NULL"
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_attachments")),
+    )
+    op.create_index(op.f("ix_attachments_message_id"), "attachments", ["message_id"], unique=False)
+    op.create_index(op.f("ix_attachments_task_id"), "attachments", ["task_id"], unique=False)
+    op.create_index(
+        "ix_attachments_unattached",
+        "attachments",
+        ["created_at"],
+        unique=False,
+        postgresql_where=sa.text("task_id IS NULL AND message_id IS NULL AND NOT is_avatar"),
     )
     op.create_table(
         "reactions",
@@ -856,6 +841,14 @@ def downgrade() -> None:
     op.drop_table("translations")
     op.drop_table("reactions")
     op.drop_index(
+        "ix_attachments_unattached",
+        table_name="attachments",
+        postgresql_where=sa.text("task_id IS NULL AND message_id IS NULL AND NOT is_avatar"),
+    )
+    op.drop_index(op.f("ix_attachments_task_id"), table_name="attachments")
+    op.drop_index(op.f("ix_attachments_message_id"), table_name="attachments")
+    op.drop_table("attachments")
+    op.drop_index(
         "uq_notification_deliveries_due_soon",
         table_name="notification_deliveries",
         postgresql_where=sa.text("due_date IS NOT NULL"),
@@ -866,9 +859,6 @@ def downgrade() -> None:
         postgresql_where=sa.text("sent_at IS NOT NULL"),
     )
     op.drop_index(
-        op.f("ix_notification_deliveries_message_id"), table_name="notification_deliveries"
-    )
-    op.drop_index(
         op.f("ix_notification_deliveries_conversation_id"), table_name="notification_deliveries"
     )
     op.drop_index(
@@ -877,14 +867,6 @@ def downgrade() -> None:
         postgresql_where=sa.text("next_attempt_at IS NOT NULL"),
     )
     op.drop_table("notification_deliveries")
-    op.drop_index(
-        "ix_attachments_unattached",
-        table_name="attachments",
-        postgresql_where=sa.text("task_id IS NULL AND message_id IS NULL AND NOT is_avatar"),
-    )
-    op.drop_index(op.f("ix_attachments_task_id"), table_name="attachments")
-    op.drop_index(op.f("ix_attachments_message_id"), table_name="attachments")
-    op.drop_table("attachments")
     op.drop_index(
         "ix_messages_unread",
         table_name="messages",
