@@ -84,6 +84,27 @@ test('projects without data', async ({ team, signIn, t, saveScreenshot }) => {
   await saveScreenshot(page, 'profile-client-offline');
 });
 
+test('loading and error states', async ({ team, openPhone, t, saveScreenshot }) => {
+  const { email, password } = team.accounts.nadia;
+  const page = await openPhone();
+  const listPattern = new RegExp(`^${SERVER_URL}/(projects|members)`);
+  // The handler never answers, which keeps the requests pending.
+  await page.route(listPattern, () => undefined);
+  await page.getByLabel(t('auth:signIn.email'), { exact: true }).fill(email);
+  await page.getByLabel(t('auth:signIn.password'), { exact: true }).fill(password);
+  await pressButton(page, t('auth:signIn.submit'));
+  await openTab(page, t('common:tabs.projects'));
+  await saveScreenshot(page, 'projects-loading');
+  await pressButton(page, t('team:members.title'));
+  await saveScreenshot(page, 'team-members-loading');
+
+  await page.route(listPattern, (route) => route.abort());
+  await page.reload();
+  await openTab(page, t('common:tabs.projects'));
+  await page.getByRole('button', { name: t('common:actions.retry') }).waitFor();
+  await saveScreenshot(page, 'projects-error');
+});
+
 test('members', async ({ team, signIn, t, saveScreenshot }) => {
   const { nadia } = team.accounts;
   await inviteMember(nadia, 'priya@northlight.example', 'manager');

@@ -1,5 +1,4 @@
 from collections.abc import Callable
-from datetime import timedelta
 
 from sqlalchemy.orm import Session
 
@@ -13,7 +12,7 @@ from crewline.models.link import Invitation, PasswordReset
 from crewline.workspaces.emails import build_invitation_email
 from crewline.workspaces.events import publish_invitation
 
-SCAN_INTERVAL = timedelta(seconds=15)
+SCAN_INTERVAL_SECONDS = 15
 
 
 def attempt_delivery(email: AddressedEmail) -> EmailDeliveryError | None:
@@ -53,4 +52,4 @@ def send_link_emails() -> None:
         send_due_emails(Invitation, build_invitation_email, publish_invitation)
 
 
-celery_app.add_periodic_task(SCAN_INTERVAL, send_link_emails.s())
+celery_app.add_periodic_task(SCAN_INTERVAL_SECONDS, send_link_emails.s())

@@ -6,6 +6,9 @@ import { useTranslation } from 'react-i18next';
 import Languages from 'lucide-react-native/icons/languages';
 import { NATIVE_LANGUAGE_NAMES } from '@/utils/languages';
 
+// Keeps the Arabic and Hebrew names aligned with the others.
+const LEFT_TO_RIGHT_MARK = '\u200E';
+
 interface LanguageRowProps {
   label: string;
   language: string;
@@ -29,7 +32,7 @@ export function LanguageRow({
   // Own names come first, so that someone who cannot read the interface finds their language.
   const options = Object.entries(NATIVE_LANGUAGE_NAMES).map(([code, nativeName]) => ({
     value: code,
-    label: nativeName,
+    label: LEFT_TO_RIGHT_MARK + nativeName,
     description: getLanguageName(code),
   }));
 

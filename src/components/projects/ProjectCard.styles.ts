@@ -1,8 +1,8 @@
 import { createThemedStyles } from '@/design/createThemedStyles';
 
 export const useStyles = createThemedStyles(({ spacing, sizes }) => ({
-  card: { gap: spacing.md },
+  card: { gap: spacing.sm },
   row: { flexDirection: 'row', alignItems: 'center', gap: spacing.md, minHeight: sizes.avatar.sm },
   texts: { flex: 1, gap: spacing.xxs },
-  progress: { flex: 1, gap: spacing.xs + spacing.xxs, marginEnd: spacing.md },
+  progress: { gap: spacing.sm },
 }));

@@ -61,18 +61,16 @@ export function ProjectCard({
         <Icon icon={ChevronRight} size="sm" color="muted" />
       </View>
       {!project.archived && (
-        <View style={styles.row}>
-          <View style={styles.progress}>
-            {counts && (
-              <AppText variant="caption" color="secondary">
-                {progressText}
-              </AppText>
-            )}
-            {taskCount > 0 && (
-              <ProgressBar progress={doneCount / taskCount} label={progressText} tone="green" />
-            )}
+        <View style={styles.progress}>
+          <View style={styles.row}>
+            <AppText variant="caption" color="secondary" style={styles.texts}>
+              {counts && progressText}
+            </AppText>
+            <AvatarStack people={people} maxCount={4} />
           </View>
-          <AvatarStack people={people} maxCount={3} />
+          {taskCount > 0 && (
+            <ProgressBar progress={doneCount / taskCount} label={progressText} tone="green" />
+          )}
         </View>
       )}
     </Card>

@@ -38,6 +38,8 @@ export function InvitationAccessFields({
           value={t(`common:roles.${role.value}`)}
           onPress={() => setOpenSheet('role')}
         />
+      </RowGroup>
+      <RowGroup>
         {isInEveryProject(role.value) ? (
           <FormRow
             icon={FolderKanban}

@@ -13,6 +13,7 @@ import { useInvitations } from '@/hooks/team/useInvitations';
 import { useTranslation } from 'react-i18next';
 import SearchX from 'lucide-react-native/icons/search-x';
 import { normalizeText } from '@/utils/normalizeText';
+import { ROLES } from '@/utils/roles';
 
 const MIN_SEARCHABLE_COUNT = 8;
 
@@ -58,14 +59,13 @@ export function MemberDirectory({ members, onRefresh }: MemberDirectoryProps): R
         />
       )}
       <InvitationGroup invitations={invitations} />
-      <MemberGroup
-        title={t('members.staff')}
-        members={matchingMembers.filter(({ role }) => role !== 'client')}
-      />
-      <MemberGroup
-        title={t('members.clients')}
-        members={matchingMembers.filter(({ role }) => role === 'client')}
-      />
+      {ROLES.map((role) => (
+        <MemberGroup
+          key={role}
+          title={t(`members.groups.${role}`)}
+          members={matchingMembers.filter((member) => member.role === role)}
+        />
+      ))}
       {matchingMembers.length + invitations.length === 0 && (
         <EmptyState
           icon={SearchX}

@@ -2,7 +2,6 @@ import { ActionSheet, type SheetAction } from '@/components/ui/ActionSheet';
 import type { Member } from '@/api/types';
 import { PersonRow } from '@/components/ui/PersonRow';
 import { type ReactNode, useState } from 'react';
-import { RoleBadge } from './RoleBadge';
 import { RoleSheet } from './RoleSheet';
 import { RowGroup } from '@/components/ui/RowGroup';
 import { useAvatarPerson } from '@/hooks/members/useAvatarPerson';
@@ -59,6 +58,7 @@ export function MemberGroup({ title, members }: MemberGroupProps): ReactNode {
   function renderMember(member: Member): ReactNode {
     const name =
       member.id === user.id ? t('member.you', { name: member.displayName }) : member.displayName;
+    const hasActions = getActions(member).length > 0;
     const openActions = () => setOpenSheet({ kind: 'actions', memberId: member.id });
     return (
       <PersonRow
@@ -67,8 +67,8 @@ export function MemberGroup({ title, members }: MemberGroupProps): ReactNode {
         title={name}
         subtitle={member.email ?? undefined}
         label={`${name}, ${t(`common:roles.${member.role}`)}`}
-        trailing={<RoleBadge role={member.role} />}
-        onPress={getActions(member).length > 0 ? openActions : undefined}
+        hasChevron={hasActions}
+        onPress={hasActions ? openActions : undefined}
       />
     );
   }

@@ -29,17 +29,12 @@ export function usePasswordChangeForm(
   });
 }
 
-export function useAccountDeletionForm(
-  onDeleted: () => void,
-): MutationForm<Schema<'AccountDeletion'>> {
+export function useAccountDeletionForm(): MutationForm<Schema<'AccountDeletion'>> {
   const { signOut } = useSessionActions();
   return useMutationForm({
     schema: z.object({ currentPassword: currentPasswordSchema }),
     defaultValues: { currentPassword: '' },
     mutationFn: deleteAccount,
-    onSuccess() {
-      signOut();
-      onDeleted();
-    },
+    onSuccess: signOut,
   });
 }

@@ -32,7 +32,7 @@ describe('Project settings', () => {
     server.http.refuseNextRequest('PATCH /projects/:id', 409, 'project_archived');
     await user.press(screen.getByRole('button', { name: 'Language, English' }));
 
-    await user.press(await screen.findByRole('radio', { name: 'Deutsch' }));
+    await user.press(await screen.findByRole('radio', { name: /Deutsch/ }));
 
     await screen.findByText(/is archived/);
     expect(await screen.findByRole('button', { name: 'Language, English' })).toBeOnTheScreen();

@@ -16,7 +16,6 @@ import { useAppNavigation } from '@/navigation/useAppNavigation';
 import { useCurrentUser } from '@/contexts/SessionContext';
 import { useIsOnline } from '@/contexts/ConnectionContext';
 import { useMembers } from '@/hooks/members/useMembers';
-import { useToast } from '@/components/ui/ToastProvider';
 import { useTranslation } from 'react-i18next';
 import EyeOff from 'lucide-react-native/icons/eye-off';
 import MessagesSquare from 'lucide-react-native/icons/messages-square';
@@ -32,13 +31,10 @@ const CONSEQUENCES = [
 export function DeleteAccountScreen(): ReactNode {
   const { t } = useTranslation(['settings', 'team']);
   const navigation = useAppNavigation();
-  const toast = useToast();
   const isOnline = useIsOnline();
   const user = useCurrentUser();
   const { data: members = [] } = useMembers();
-  const { form, submitForm, isSubmitting, error } = useAccountDeletionForm(() =>
-    toast.showSuccess(t('deletion.done')),
-  );
+  const { form, submitForm, isSubmitting, error } = useAccountDeletionForm();
   const owners = members.filter(({ role }) => role === 'owner');
   const isOnlyOwner = owners.length === 1 && owners[0]?.id === user.id;
 

@@ -24,7 +24,7 @@ describe('Profile', () => {
     const { user } = await renderProfile();
     await user.press(screen.getByRole('button', { name: 'Reading language, English' }));
 
-    await user.press(await screen.findByRole('radio', { name: 'Deutsch' }));
+    await user.press(await screen.findByRole('radio', { name: /Deutsch/ }));
 
     expect(await screen.findByRole('button', { name: 'Lesesprache, Deutsch' })).toBeOnTheScreen();
   });

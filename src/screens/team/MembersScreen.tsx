@@ -27,7 +27,6 @@ export function MembersScreen(): ReactNode {
           permissions.canManageMembers && (
             <IconButton
               icon={UserPlus}
-              variant="tinted"
               label={t('invite.title')}
               onPress={() => navigation.navigate('InviteMember')}
             />
