@@ -107,7 +107,7 @@ test('states', async ({ team, signIn, saveScreenshot, t }) => {
 
   await page.unrouteAll();
   await retryButton.click();
-  await expect(page.getByText(t('chat:timeline.emptyTitle'))).toBeVisible();
+  await expect(page.getByText(t('chat:timeline.emptyMessage'))).toBeVisible();
   await saveScreenshot(page, 'chat-empty');
 
   await page.goto(`/conversations/${team.conversationIds['Website relaunch']}`);

@@ -4,7 +4,7 @@ from collections.abc import Sequence
 from typing import Any
 from uuid import UUID
 
-from sqlalchemy import Select, bindparam, select
+from sqlalchemy import Integer, Select, bindparam, select
 from sqlalchemy.orm import Session
 
 from crewline.authorization.actor import Actor
@@ -20,7 +20,7 @@ class Timeline:
     """Reads the messages of one scope on either side of a sequence number, newest first."""
 
     def __init__(self, statement: Select[*tuple[Any, ...]]) -> None:
-        sequence_number, boundary = Message.sequence_number, bindparam("boundary")
+        sequence_number, boundary = Message.sequence_number, bindparam("boundary", type_=Integer)
         statement = statement.limit(bindparam("limit"))
         self.older_statement = statement.where(sequence_number <= boundary).order_by(
             sequence_number.desc()

@@ -16,7 +16,10 @@ from crewline.models.conversation import Conversation, ConversationMember
 from crewline.models.message import Message
 from crewline.models.project import Project
 from crewline.models.task import Task
+from crewline.models.translation import SourceField, SourceKind
 from crewline.models.workspace import Membership
+from crewline.translation.lookup import localize_texts
+from crewline.translation.sources import SourceText
 
 VIEWER_NAMES_STATEMENT = (
     select(User.id, User.display_name)
@@ -30,6 +33,7 @@ MENTIONS_STATEMENT = (
         *MESSAGE_COLUMNS,
         Conversation.kind,
         Conversation.task_id,
+        Task.original_language.label("task_language"),
         # A direct chat is named after the other person, who is the author.
         func.coalesce(Conversation.name, Task.title, Project.name, User.display_name).label(
             "title"
@@ -85,11 +89,18 @@ def list_mentions(session: Session, actor: Actor, page: PageRequest) -> Page[Men
     )
     statement = apply_keyset(statement, [Message.created_at, Message.id], page, descending=True)
     rows = session.execute(statement).all()
+    title_sources = [
+        SourceText(SourceKind.TASK, row.task_id, SourceField.TITLE, row.title, row.task_language)
+        for row in rows
+        if row.task_id
+    ]
+    localized_titles = localize_texts(session, title_sources, [actor.read_language])
+    task_titles = {task_id: title.text for (task_id, _, _), title in localized_titles.items()}
     mentions = [
         MentionRead(
             **dict(message),
             conversation_kind=row.kind,
-            conversation_title=row.title,
+            conversation_title=task_titles.get(row.task_id, row.title),
             task_id=row.task_id,
             is_unread=row.is_unread,
         )

@@ -1,5 +1,5 @@
 import { FlashList, type FlashListRef, type ViewToken } from '@shopify/flash-list';
-import { type ReactNode, type Ref, useState } from 'react';
+import { type ReactNode, type RefObject, useState } from 'react';
 import { type NativeScrollEvent, type NativeSyntheticEvent, View } from 'react-native';
 
 import { useReadPosition } from '@/hooks/chat/useReadPosition';
@@ -22,7 +22,7 @@ interface MessageListProps {
   timeline: Timeline;
   /** The message at the top when the list mounts. Without it the list starts at the bottom. */
   openingId: string | undefined;
-  listRef: Ref<FlashListRef<TimelineRow>>;
+  listRef: RefObject<FlashListRef<TimelineRow> | null>;
   onOpenSheet: (sheet: MessageSheet) => void;
   onJumpToLatest: () => void;
 }
@@ -66,8 +66,15 @@ export function MessageList({
     setIsScrolledUp(distanceToEnd > layoutMeasurement.height * AUTOSCROLL_THRESHOLD);
   }
 
+  /** The keyboard and the composer's bars shrink the list, which must not hide the last row. */
+  function keepBottomVisible() {
+    if (lastIndex === rows.length - 1 && !isScrolledUp) {
+      listRef.current?.scrollToEnd({ animated: false });
+    }
+  }
+
   return (
-    <View style={styles.container}>
+    <View onLayout={keepBottomVisible} style={styles.container}>
       <FlashList
         data={rows}
         getItemType={getRowType}

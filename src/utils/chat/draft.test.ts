@@ -18,7 +18,11 @@ describe('findMentionQuery', () => {
     ['meet @ noon', null],
     ['@le\nna', null],
   ])('for %j is %j', (text, expected) => {
-    expect(findMentionQuery(text, text.length)).toBe(expected);
+    expect(findMentionQuery({ text, mentions: [] }, text.length)).toBe(expected);
+  });
+
+  it('is null after a picked name', () => {
+    expect(findMentionQuery({ text: '@Lena Lang', mentions: [LENA] }, 10)).toBeNull();
   });
 });
 

@@ -24,8 +24,9 @@ export function changeDraftText(draft: Draft, text: string): Draft {
 }
 
 /** Returns the text between an `@` and the caret, or null if no name is being typed. */
-export function findMentionQuery(text: string, caretIndex: number): string | null {
-  return MENTION_QUERY_PATTERN.exec(text.slice(0, caretIndex))?.[1] ?? null;
+export function findMentionQuery({ text, mentions }: Draft, caretIndex: number): string | null {
+  const query = MENTION_QUERY_PATTERN.exec(text.slice(0, caretIndex))?.[1] ?? null;
+  return mentions.some(({ displayName }) => query?.startsWith(displayName)) ? null : query;
 }
 
 /** Replaces the name that is being typed before `caretIndex` with `person`'s. */

@@ -7,6 +7,7 @@ import { View } from 'react-native';
 import { AppText } from '@/components/ui/AppText';
 import { Icon } from '@/components/ui/Icon';
 import { useAttachmentUploads } from '@/hooks/attachments/useAttachmentUploads';
+import { useDiscardGuard } from '@/hooks/common/useDiscardGuard';
 import type { Conversation } from '@/services/conversations.service';
 import type { Message, MessageScope } from '@/services/messages.service';
 
@@ -35,6 +36,7 @@ export function Composer({
   const styles = useStyles();
   // Held here, so that picked files outlast the editing of another message.
   const uploads = useAttachmentUploads();
+  useDiscardGuard(uploads.items.length > 0);
 
   if (!conversation.canPost) {
     return (

@@ -52,10 +52,7 @@ export function DraftField({
   // The platform reports no caret for text set by the app, so it is then assumed at the end.
   const [selectionEnd, setSelectionEnd] = useState<number | null>(null);
   const caretIndex = selectionEnd ?? draft.text.length;
-  const suggestions = useMentionSuggestions(
-    conversationId,
-    findMentionQuery(draft.text, caretIndex),
-  );
+  const suggestions = useMentionSuggestions(conversationId, findMentionQuery(draft, caretIndex));
   const text = serializeDraft(draft);
   // The server counts code points.
   const excessLength = [...text].length - MAX_MESSAGE_LENGTH;

@@ -9,5 +9,5 @@ export const useStyles = createThemedStyles(({ colors, fonts, typography }) => (
   },
   link: { textDecorationLine: 'underline' },
   largeEmoji: { fontSize: 40, lineHeight: 50 },
-  readMore: { alignSelf: 'flex-start' },
+  readMore: { alignSelf: 'flex-start', paddingHorizontal: 0 },
 }));
