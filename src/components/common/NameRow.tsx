@@ -10,7 +10,7 @@ import { useMutationForm } from '@/hooks/common/useMutationForm';
 import { useStyles } from './NameRow.styles';
 import { useTranslation } from 'react-i18next';
 import type { LucideIcon } from 'lucide-react-native';
-import { z } from 'zod';
+import { z, type ZodType } from 'zod';
 import { nameSchema } from '@/utils/accountSchemas';
 
 interface NameRowProps {
@@ -18,19 +18,22 @@ interface NameRowProps {
   icon: LucideIcon;
   sheetTitle: string;
   name: string;
+  schema?: ZodType<string, string>;
   isEditable?: boolean;
   /** The sheet stays open, with the typed name, if this rejects. */
   onSave: (name: string) => Promise<void>;
 }
 
-type NameFormProps = Pick<NameRowProps, 'label' | 'name' | 'onSave'> & { onSaved: () => void };
+type NameFormProps = Pick<NameRowProps, 'label' | 'name' | 'schema' | 'onSave'> & {
+  onSaved: () => void;
+};
 
-function NameForm({ label, name, onSave, onSaved }: NameFormProps): ReactNode {
+function NameForm({ label, name, schema = nameSchema, onSave, onSaved }: NameFormProps): ReactNode {
   const { t } = useTranslation();
   const styles = useStyles();
   const isOnline = useIsOnline();
   const { form, submitForm, isSubmitting, error } = useMutationForm({
-    schema: z.object({ name: nameSchema }),
+    schema: z.object({ name: schema }),
     defaultValues: { name },
     mutationFn: (values) => onSave(values.name),
     onSuccess: onSaved,
