@@ -13,4 +13,4 @@ def purge_deleted_tasks() -> None:
         deletion_service.purge_deleted_tasks(session)
 
 
-celery_app.add_periodic_task(PURGE_INTERVAL, purge_deleted_tasks.s())
+celery_app.add_periodic_task(PURGE_INTERVAL.total_seconds(), purge_deleted_tasks.s())

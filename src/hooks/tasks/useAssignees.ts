@@ -3,12 +3,12 @@ import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import type { AvatarPerson } from '@/components/ui/Avatar';
-import { useRemoteFiles } from '@/hooks/attachments/useRemoteFiles';
+import { useAvatarPerson } from '@/hooks/members/useAvatarPerson';
 import { memberDirectoryQuery } from '@/hooks/members/useMembers';
 
 export function useAssignees(assigneeIds: string[]): AvatarPerson[] {
   const { t } = useTranslation();
-  const { getRemoteSource } = useRemoteFiles();
+  const toAvatarPerson = useAvatarPerson();
   const {
     data: members,
     isStale,
@@ -29,10 +29,6 @@ export function useAssignees(assigneeIds: string[]): AvatarPerson[] {
 
   return assigneeIds.map((id) => {
     const member = members?.find((candidate) => candidate.id === id);
-    return {
-      id,
-      name: member?.displayName ?? (members ? t('unknownMember') : ''),
-      source: member?.avatarUrl ? getRemoteSource(member.avatarUrl) : null,
-    };
+    return member ? toAvatarPerson(member) : { id, name: members ? t('unknownMember') : '' };
   });
 }

@@ -1,4 +1,5 @@
 import { useQueryClient } from '@tanstack/react-query';
+import { useCallback } from 'react';
 
 import { useAppNavigation } from '@/navigation/useAppNavigation';
 import type { Task } from '@/services/tasks.service';
@@ -9,8 +10,11 @@ import { taskKeys } from './taskCache';
 export function useOpenTask(): (task: Task) => void {
   const queryClient = useQueryClient();
   const navigation = useAppNavigation();
-  return (task) => {
-    queryClient.setQueryData(taskKeys.detail(task.id), task);
-    navigation.navigate('TaskDetail', { taskId: task.id });
-  };
+  return useCallback(
+    (task) => {
+      queryClient.setQueryData(taskKeys.detail(task.id), task);
+      navigation.navigate('TaskDetail', { taskId: task.id });
+    },
+    [queryClient, navigation],
+  );
 }

@@ -1,5 +1,5 @@
 import { FlashList } from '@shopify/flash-list';
-import { type ReactNode, useState } from 'react';
+import { type ReactNode, useCallback, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, View } from 'react-native';
 
@@ -42,13 +42,17 @@ export function TaskSectionList({
   const { changeStatus } = useStatusChange();
   const [pressedTask, setPressedTask] = useState<Task | null>(null);
 
-  function handleLongPress(task: Task) {
-    if (isOnline && task.allowedStatuses.length > 0) {
-      setPressedTask(task);
-    } else {
-      openTask(task);
-    }
-  }
+  // A stable callback lets the memoized cards skip rendering.
+  const handleLongPress = useCallback(
+    (task: Task) => {
+      if (isOnline && task.allowedStatuses.length > 0) {
+        setPressedTask(task);
+      } else {
+        openTask(task);
+      }
+    },
+    [isOnline, openTask],
+  );
 
   function renderRow({ item: row }: { item: TaskListRow }) {
     switch (row.kind) {
