@@ -18,8 +18,8 @@ export interface AttachmentPicker {
   takePhoto(): Promise<PickResult>;
   /** `selectionLimit` is at least 1. */
   pickPhotos(options: { selectionLimit: number }): Promise<PickResult>;
-  /** Without `mimeTypes`, every file can be selected. */
-  pickDocuments(options?: { mimeTypes?: string[] }): Promise<PickResult>;
+  /** Offers every file, because providers report many supported ones under a generic type. */
+  pickDocuments(): Promise<PickResult>;
   /**
    * Returns a multipart body with the fields `file` and `fileName`. React Native percent-encodes
    * the name in the header of the `file` part, so only `fileName` carries it unchanged.

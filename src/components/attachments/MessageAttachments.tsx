@@ -26,7 +26,7 @@ export function MessageAttachments({
     return null;
   }
   return (
-    <View style={{ width, gap: spacing.xs }}>
+    <View style={{ width, gap: spacing.sm }}>
       {images[0] && (
         // The key resets the grid's state when the list recycles the bubble.
         <ImageGrid images={images} key={images[0].id} onLongPress={onLongPress} variant="bubble" />

@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { type ReactNode, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, View } from 'react-native';
 
@@ -15,6 +15,15 @@ export function UploadStrip({ uploads }: { uploads: AttachmentUploads }): ReactN
   const styles = useStyles();
   const { getErrorMessage } = useErrorMessages('attachments');
   const failedUpload = uploads.items.find((upload) => upload.status === 'failed');
+  const scrollViewRef = useRef<ScrollView>(null);
+  const previousCountRef = useRef(0);
+
+  function revealAddedFiles() {
+    if (uploads.items.length > previousCountRef.current) {
+      scrollViewRef.current?.scrollToEnd({ animated: false });
+    }
+    previousCountRef.current = uploads.items.length;
+  }
 
   if (uploads.items.length === 0) {
     return null;
@@ -25,6 +34,8 @@ export function UploadStrip({ uploads }: { uploads: AttachmentUploads }): ReactN
         contentContainerStyle={styles.tiles}
         horizontal
         keyboardShouldPersistTaps="handled"
+        onContentSizeChange={revealAddedFiles}
+        ref={scrollViewRef}
         showsHorizontalScrollIndicator={false}
       >
         {uploads.items.map((upload) => (

@@ -84,9 +84,9 @@ export const nativeAttachmentPicker: AttachmentPicker = {
     return readSelection(assets, readImageAsset);
   },
 
-  async pickDocuments(options) {
+  async pickDocuments() {
     const { assets } = await DocumentPicker.getDocumentAsync({
-      type: options?.mimeTypes ?? '*/*',
+      type: '*/*',
       multiple: true,
       copyToCacheDirectory: true,
     });
