@@ -1,6 +1,6 @@
 """Builds `TaskRead` for responses and events alike."""
 
-from collections.abc import Collection, Sequence
+from collections.abc import Collection, Hashable, Sequence
 from typing import NamedTuple
 from uuid import UUID
 
@@ -68,6 +68,16 @@ class TaskBuilder:
         self.attachments = get_attachments(session, attachment_ids)
         self.wiki_links = get_task_links(session, [task.id for task in tasks], languages)
         self.source_messages = get_source_messages(session, tasks, viewers)
+
+    def get_view_key(self, task: Task, viewer: Actor) -> Hashable:
+        """Return all that `build` reads from `viewer`. Equal keys give equal payloads."""
+        return (
+            viewer.role,
+            viewer.read_language,
+            viewer.user_id == task.creator_id,
+            viewer.user_id in task.assignee_ids,
+            (task.source_message_id, viewer.user_id) in self.source_messages,
+        )
 
     def build(self, row: TaskRow, viewer: Actor, *, is_following: bool) -> TaskRead:
         task, is_writable = row.task, not row.is_archived

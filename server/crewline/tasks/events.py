@@ -1,4 +1,5 @@
-from collections.abc import Collection, Mapping
+from collections import defaultdict
+from collections.abc import Collection, Hashable, Mapping
 from uuid import UUID
 
 from sqlalchemy.orm import Session
@@ -41,13 +42,22 @@ def publish_task_row(
     task = row.task
     builder = TaskBuilder(session, [task], viewers)
     involved_ids = {task.creator_id, *task.assignee_ids, *previous_assignee_ids}
+    groups: dict[Hashable, list[Actor]] = defaultdict(list)
+    for viewer, is_following in viewers.items():
+        groups[builder.get_view_key(task, viewer), is_following].append(viewer)
+
     payloads = {}
     deliveries = []
-    for viewer, is_following in viewers.items():
-        payloads[viewer.user_id] = builder.build(row, viewer, is_following=is_following)
-        is_involved = is_following or viewer.user_id in involved_ids
-        rooms = list_rooms(viewer, task.project_id, row.conversation_id, is_involved=is_involved)
-        deliveries.append((payloads[viewer.user_id], rooms))
+    for group in groups.values():
+        payload = builder.build(row, group[0], is_following=viewers[group[0]])
+        rooms = []
+        for viewer in group:
+            payloads[viewer.user_id] = payload
+            is_involved = payload.is_following or viewer.user_id in involved_ids
+            rooms += list_rooms(
+                viewer, task.project_id, row.conversation_id, is_involved=is_involved
+            )
+        deliveries.append((payload, rooms))
     publish_personalized_event(session, TASK_UPDATED, deliveries)
     return payloads
 

@@ -107,3 +107,17 @@ def test_query_count_does_not_grow_with_the_viewers(team, record_queries):
         team.add_member("manager", f"Manager {index}")
 
     assert count_queries() == expected_count
+
+
+def test_source_message_reaches_only_its_readers(team):
+    body = {"kind": "direct", "memberIds": [team.executor.id]}
+    chat = team.manager.post("/conversations", json=body).json()
+    message = team.send_message(team.manager, chat["id"])
+    sockets = [open_board(team, member) for member in (team.executor, team.other_executor)]
+
+    team.create_task(sourceMessageId=message["id"])
+
+    source_messages = [
+        socket.get_payloads("task.updated")[0]["sourceMessage"] for socket in sockets
+    ]
+    assert source_messages == [{"id": message["id"], "conversationId": chat["id"]}, None]
