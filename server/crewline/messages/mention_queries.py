@@ -33,6 +33,7 @@ MENTIONS_STATEMENT = (
         *MESSAGE_COLUMNS,
         Conversation.kind,
         Conversation.task_id,
+        Task.creator_id.label("task_creator_id"),
         Task.original_language.label("task_language"),
         # A direct chat is named after the other person, who is the author.
         func.coalesce(Conversation.name, Task.title, Project.name, User.display_name).label(
@@ -92,7 +93,7 @@ def list_mentions(session: Session, actor: Actor, page: PageRequest) -> Page[Men
     title_sources = [
         SourceText(SourceKind.TASK, row.task_id, SourceField.TITLE, row.title, row.task_language)
         for row in rows
-        if row.task_id
+        if row.task_id and row.task_creator_id != actor.user_id
     ]
     localized_titles = localize_texts(session, title_sources, [actor.read_language])
     task_titles = {task_id: title.text for (task_id, _, _), title in localized_titles.items()}
