@@ -1,4 +1,3 @@
-import { impactAsync, ImpactFeedbackStyle } from 'expo-haptics';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 import MessagesSquare from 'lucide-react-native/icons/messages-square';
 import SquarePen from 'lucide-react-native/icons/square-pen';
@@ -13,7 +12,6 @@ import { useIsOnline } from '@/contexts/ConnectionContext';
 import { sortConversations, useInbox } from '@/hooks/inbox/useInbox';
 import { useAppNavigation } from '@/navigation/useAppNavigation';
 import type { Conversation, InboxFilter } from '@/services/conversations.service';
-import { logFailure } from '@/utils/logFailure';
 
 import { ConversationMenu } from './ConversationMenu';
 import { ConversationRow } from './ConversationRow';
@@ -38,13 +36,8 @@ export function ConversationList({ filter }: { filter: InboxFilter }): ReactNode
     disabled: !isOnline,
   };
 
-  function openMenu(conversation: Conversation): void {
-    impactAsync(ImpactFeedbackStyle.Medium).catch(logFailure('Playing haptic feedback'));
-    setMenuConversationId(conversation.id);
-  }
-
   function renderRow({ item }: { item: Conversation }) {
-    return <ConversationRow conversation={item} onOpenMenu={openMenu} />;
+    return <ConversationRow conversation={item} onOpenMenu={setMenuConversationId} />;
   }
 
   const emptyState = (

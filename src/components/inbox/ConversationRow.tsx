@@ -1,6 +1,7 @@
+import { impactAsync, ImpactFeedbackStyle } from 'expo-haptics';
 import BellOff from 'lucide-react-native/icons/bell-off';
 import Pin from 'lucide-react-native/icons/pin';
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { MessagePreview } from '@/components/chat/MessagePreview';
@@ -12,6 +13,7 @@ import { useDraftText } from '@/hooks/chat/useDraft';
 import { useMessagePreviewText } from '@/hooks/chat/useMessagePreviewText';
 import { useOpenConversation } from '@/hooks/inbox/useOpenConversation';
 import type { Conversation } from '@/services/conversations.service';
+import { logFailure } from '@/utils/logFailure';
 
 import { ConversationPicture } from './ConversationPicture';
 import { InboxRow } from './InboxRow';
@@ -51,14 +53,23 @@ function usePreview({ id, kind, lastMessage, projectName, unreadCount }: Convers
 
 interface ConversationRowProps {
   conversation: Conversation;
-  onOpenMenu: (conversation: Conversation) => void;
+  onOpenMenu: (conversationId: string) => void;
 }
 
-export function ConversationRow({ conversation, onOpenMenu }: ConversationRowProps): ReactNode {
+/** Memoized, so that an event renders only the row that it changed. */
+export const ConversationRow = memo(function ConversationRow({
+  conversation,
+  onOpenMenu,
+}: ConversationRowProps): ReactNode {
   const { t } = useTranslation(['inbox', 'ui', 'tasks']);
   const openConversation = useOpenConversation();
   const preview = usePreview(conversation);
   const { id, title, taskId, taskStatus, unreadCount, isMuted, isPinned } = conversation;
+
+  function openMenu(): void {
+    impactAsync(ImpactFeedbackStyle.Medium).catch(logFailure('Playing haptic feedback'));
+    onOpenMenu(id);
+  }
 
   return (
     <InboxRow
@@ -77,7 +88,7 @@ export function ConversationRow({ conversation, onOpenMenu }: ConversationRowPro
         isMuted && t('row.muted'),
         preview.text,
       ]}
-      menu={{ label: t('row.moreActions'), onOpen: () => onOpenMenu(conversation) }}
+      menu={{ label: t('row.moreActions'), onOpen: openMenu }}
       onPress={() => openConversation({ conversationId: id, taskId })}
       picture={<ConversationPicture conversation={conversation} />}
       preview={preview.content}
@@ -85,4 +96,4 @@ export function ConversationRow({ conversation, onOpenMenu }: ConversationRowPro
       title={title}
     />
   );
-}
+});
