@@ -23,6 +23,12 @@ def needs_title_translation(viewer: Actor, row: ConversationRow) -> bool:
     return row.task_id is not None and row.task_creator_id != viewer.user_id
 
 
+def get_translation_status(title: LocalizedText, preview: LocalizedText) -> TranslationStatus:
+    if TranslationStatus.PENDING in (title.status, preview.status):
+        return TranslationStatus.PENDING
+    return combine_statuses(title, preview)
+
+
 class ConversationBuilder:
     """Looks up the translations of all rows at once, so that `build` runs no query."""
 
@@ -48,28 +54,22 @@ class ConversationBuilder:
             return self.titles[row.task_id, SourceField.TITLE, viewer.read_language]
         return LocalizedText(row.title, TranslationStatus.NONE)
 
-    def get_translation_status(self, viewer: Actor, row: ConversationRow) -> TranslationStatus:
-        title = self.get_title(viewer, row)
-        preview = self.previews.display_texts.get_text(row.last_message, viewer)
-        if TranslationStatus.PENDING in (title.status, preview.status):
-            return TranslationStatus.PENDING
-        return combine_statuses(title, preview)
-
     def build(self, viewer: Actor, row: ConversationRow) -> ConversationRead:
         is_member = row.last_read_sequence_number is not None
-        has_message = row.last_message.id is not None
+        title, message = self.get_title(viewer, row), row.last_message
+        preview_text = self.previews.display_texts.get_text(message, viewer)
         return ConversationRead(
             id=row.id,
             kind=row.kind,
-            title=self.get_title(viewer, row).text,
+            title=title.text,
             name=row.name,
             task_id=row.task_id,
             task_status=row.task_status,
             project_id=row.project_id,
             project_name=row.project_name,
             member_ids=row.member_ids,
-            last_message=self.previews.build(row.last_message, viewer) if has_message else None,
-            translation_status=self.get_translation_status(viewer, row),
+            last_message=self.previews.build(message, viewer) if message.id else None,
+            translation_status=get_translation_status(title, preview_text),
             last_message_at=row.last_message_at,
             last_sequence_number=row.last_sequence_number,
             last_read_sequence_number=(

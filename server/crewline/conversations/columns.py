@@ -1,6 +1,6 @@
 """Computed columns of a conversation, for statements that join the viewer's `Membership`."""
 
-from sqlalchemy import and_, any_, case, exists, func, select
+from sqlalchemy import Text, and_, any_, case, cast, exists, func, select
 from sqlalchemy.orm import aliased
 
 from crewline.models.account import User
@@ -43,8 +43,9 @@ UNREAD_COUNT = case(
     else_=0,
 )
 
+# As text: parsing and serializing 2,000 UUID objects took a quarter of an Inbox request.
 MEMBER_IDS = func.array(
-    select(OtherMember.user_id)
+    select(cast(OtherMember.user_id, Text))
     .where(OtherMember.conversation_id == Conversation.id)
     .correlate(Conversation)
     .scalar_subquery()

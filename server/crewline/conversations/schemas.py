@@ -59,7 +59,7 @@ class ConversationRead(Schema):
     task_status: TaskStatus | None
     project_id: UUID | None
     project_name: str | None
-    member_ids: list[UUID]
+    member_ids: list[str]
     last_message: MessagePreview | None
     # Of the title and the preview together; "pending" while either one is.
     translation_status: TranslationStatus

@@ -14,7 +14,6 @@ from crewline.core.search_tokens import build_search_tokens
 from crewline.search import results, statements
 from crewline.search.highlights import Highlighter
 from crewline.search.schemas import SearchKind, SearchResult
-from crewline.settings import get_settings
 
 MAX_TOKEN_COUNT = 10
 
@@ -30,7 +29,6 @@ class Search:
     session: Session
     actor: Actor
     tokens: list[str]
-    include_translations: bool
 
     def is_title_match(self, title: str) -> bool:
         words = build_search_tokens(title)
@@ -44,12 +42,9 @@ class Search:
             if (chat["timestamp"], chat["id"]) < before and self.is_title_match(chat["title"])
         ][:limit]
 
-    def find_rows(self, kind: SearchKind, before: SortKey, limit: int) -> Sequence[RowMapping]:
-        if kind is SearchKind.CONVERSATION:
-            return self.find_chats(before, limit)
-        statement = statements.build_search_statement(
-            kind, include_translations=self.include_translations
-        )
+    def fetch_rows(
+        self, statement: statements.AnySelect, before: SortKey, limit: int
+    ) -> Sequence[RowMapping]:
         parameters = {
             "user_id": self.actor.user_id,
             "language": self.actor.read_language,
@@ -60,12 +55,31 @@ class Search:
         }
         return self.session.execute(statement, parameters).mappings().all()
 
+    def find_messages(self, before: SortKey, limit: int) -> Sequence[RowMapping]:
+        """A common word fills the page from recent messages; a rare one has few index entries.
+
+        PostgreSQL cannot be left to choose: it overestimates a rare prefix and reads every message.
+        """
+        recent_rows = self.fetch_rows(statements.RECENT_MESSAGES_STATEMENT, before, limit)
+        if len(recent_rows) == limit:
+            return recent_rows
+        if self.actor.is_client:
+            return self.fetch_rows(statements.CLIENT_MESSAGES_STATEMENT, before, limit)
+        return self.fetch_rows(statements.ALL_MESSAGES_STATEMENT, before, limit)
+
+    def find_rows(self, kind: SearchKind, before: SortKey, limit: int) -> Sequence[RowMapping]:
+        match kind:
+            case SearchKind.CONVERSATION:
+                return self.find_chats(before, limit)
+            case SearchKind.TASK:
+                return self.fetch_rows(statements.TASKS_STATEMENT, before, limit)
+            case SearchKind.WIKI_PAGE:
+                return self.fetch_rows(statements.PAGES_STATEMENT, before, limit)
+            case SearchKind.MESSAGE:
+                return self.find_messages(before, limit)
+
     def build_results(self, matches: Sequence[results.Match]) -> list[SearchResult]:
-        translations = (
-            results.load_translations(self.session, matches, self.actor.read_language)
-            if self.include_translations
-            else {}
-        )
+        translations = results.load_translations(self.session, matches, self.actor.read_language)
         names = results.load_mentioned_names(self.session, matches)
         highlighter = Highlighter(self.tokens)
         return [results.build_result(highlighter, match, translations, names) for match in matches]
@@ -93,17 +107,14 @@ def search_workspace(
     tokens = build_search_tokens(text)[:MAX_TOKEN_COUNT]
     if not tokens:
         return Page(items=[], next_cursor=None)
-    search = Search(session, actor, tokens, get_settings().translation_url is not None)
-    session.execute(statements.CUSTOM_PLAN_STATEMENT)
+    search = Search(session, actor, tokens)
 
+    # The extra row tells `build_page` that another page follows.
+    row_count = page.limit + 1
     matches: list[results.Match] = []
     for kind, before in list_remaining_kinds(page.cursor).items():
-        # The extra row tells `build_page` that another page follows.
-        remaining_count = page.limit + 1 - len(matches)
-        if remaining_count > 0 and only_kind in (None, kind):
-            limit = min(remaining_count, limit_per_kind or remaining_count)
-            matches.extend(
-                results.Match(kind, row) for row in search.find_rows(kind, before, limit)
-            )
-    items = search.build_results(matches)
+        if len(matches) < row_count and only_kind in (None, kind):
+            rows = search.find_rows(kind, before, limit_per_kind or row_count)
+            matches.extend(results.Match(kind, row) for row in rows)
+    items = search.build_results(matches[:row_count])
     return build_page(items, page, lambda item: (item.kind, item.timestamp, item.id))

@@ -58,3 +58,15 @@ def test_query_count_does_not_grow_with_the_results(team, record_queries):
         search(team.manager, "launch")
 
     assert len(long_list_statements) == len(short_list_statements)
+
+
+def test_full_page_of_recent_messages_skips_the_index_query(team, record_queries):
+    message_ids = [
+        team.send_message(team.manager, team.project_chat_id, "Launch")["id"] for _ in range(3)
+    ]
+
+    with record_queries() as statements:
+        result_ids = search_ids(team.manager, "launch", kind="message", limit=2)
+
+    assert result_ids == [message_ids[2], message_ids[1]]
+    assert sum("FROM messages" in statement for statement in statements) == 1

@@ -1,7 +1,7 @@
 import pytest
 
 from tests.conversations.chats import create_group
-from tests.search.searches import create_page, search
+from tests.search.searches import create_page, search, search_ids
 
 
 def search_kinds(user, text):
@@ -86,3 +86,19 @@ def test_another_workspace_finds_nothing(team, other_team):
     team.send_message(team.manager, team.project_chat_id, "Invoice")
 
     assert search(other_team.owner, "invoice") == []
+
+
+def test_full_page_of_recent_messages_holds_no_hidden_one(team):
+    thread_id = team.create_task(team.client)["conversationId"]
+    visible_message = team.send_message(team.manager, thread_id, "Invoice")
+    team.send_message(team.manager, team.project_chat_id, "Invoice")
+
+    assert search_ids(team.client, "invoice", limitPerKind=1) == [visible_message["id"]]
+
+
+def test_client_finds_a_message_of_a_thread_that_they_do_not_follow(team):
+    task = team.create_task(team.client)
+    team.client.delete(f"/tasks/{task['id']}/follow").raise_for_status()
+    team.send_message(team.manager, task["conversationId"], "Invoice")
+
+    assert search_kinds(team.client, "invoice") == ["message"]

@@ -94,3 +94,9 @@ def page_with_task_link(team, translate):
 @pytest.mark.usefixtures("page_with_task_link")
 def test_translated_page_hides_its_task_link_labels(reader, query, expected_snippets):
     assert [result["snippet"] for result in search(reader, query)] == expected_snippets
+
+
+def test_full_page_of_recent_messages_includes_translations(reader, translated_message):
+    [result] = search(reader, "guten", limitPerKind=1)
+
+    assert result["id"] == translated_message["id"]

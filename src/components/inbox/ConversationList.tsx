@@ -62,7 +62,7 @@ export function ConversationList({ filter }: { filter: InboxFilter }): ReactNode
           />
         )}
       </QueryView>
-      {!!query.data?.length && <FloatingButton {...newChat} icon={SquarePen} />}
+      {isOnline && !!query.data?.length && <FloatingButton {...newChat} icon={SquarePen} />}
       {menuConversation && (
         <ConversationMenu
           conversation={menuConversation}

@@ -35,7 +35,7 @@ export function ConversationSummary({ conversation }: { conversation: Conversati
           {conversation.title}
         </AppText>
         <AppText align="center" color="muted" selectable variant="secondary">
-          {lines.filter(Boolean).join(' · ')}
+          {lines.filter(Boolean).join('\n')}
         </AppText>
       </View>
     </View>
