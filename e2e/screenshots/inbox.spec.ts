@@ -122,7 +122,7 @@ test('Conversation info', async ({ demo, signIn, saveScreenshot, t }) => {
   await saveScreenshot(page, 'conversation-info-add');
   await pressButton(t('ui:close'));
 
-  await pressButton(t('inbox:info.rename'));
+  await getRow(page, t('inbox:groupName')).click();
   await saveScreenshot(page, 'conversation-info-rename');
   await pressButton(t('ui:close'));
 

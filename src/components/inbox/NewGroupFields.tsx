@@ -5,7 +5,7 @@ import { useTranslation } from 'react-i18next';
 import type { Member } from '@/api/types';
 import { FormTextField } from '@/components/common/FormTextField';
 import { useErrorMessages } from '@/hooks/common/useErrorMessages';
-import type { NewGroupValues } from '@/hooks/inbox/useGroupForms';
+import type { NewGroupValues } from '@/hooks/inbox/useNewGroupForm';
 import { toggleValue } from '@/utils/toggleValue';
 
 import { MemberPickerList } from './MemberPickerList';

@@ -21,7 +21,7 @@ describe('Conversation info', () => {
   it('renames a group', async () => {
     const { user, pressButton } = await renderInfo();
 
-    await pressButton('Rename group');
+    await pressButton('Group name, Design crew');
     await user.paste(await screen.findByLabelText('Group name'), 'Launch team');
     await pressButton('Save');
 
@@ -73,7 +73,7 @@ describe('Conversation info', () => {
 
     await screen.findByText('3 members');
 
-    expect(screen.queryByRole('button', { name: /Rename group|Add people/ })).not.toBeOnTheScreen();
+    expect(screen.queryByRole('button', { name: /Group name|Add people/ })).not.toBeOnTheScreen();
   });
 
   it('does not offer to leave a project chat', async () => {

@@ -19,7 +19,7 @@ import { useDiscardGuard } from '@/hooks/common/useDiscardGuard';
 import { useErrorToast } from '@/hooks/common/useErrorToast';
 import { useChatCandidates } from '@/hooks/inbox/useChatCandidates';
 import { useCreateConversation } from '@/hooks/inbox/useCreateConversation';
-import { useNewGroupForm } from '@/hooks/inbox/useGroupForms';
+import { useNewGroupForm } from '@/hooks/inbox/useNewGroupForm';
 import { useMembers } from '@/hooks/members/useMembers';
 import { useAppNavigation } from '@/navigation/useAppNavigation';
 import type { Conversation } from '@/services/conversations.service';

@@ -8,19 +8,17 @@ import { applyFieldErrors } from '@/utils/fieldErrors';
 
 import { useConfirmClientAccess } from './useChatCandidates';
 import { useCreateConversation } from './useCreateConversation';
-import { useRenameGroup } from './useGroupChanges';
 
 const MAX_GROUP_NAME_LENGTH = 60;
 
 // Messages are error codes.
-const groupNameSchema = z.object({
-  name: z
-    .string()
-    .trim()
-    .min(1, 'group_name_required')
-    .max(MAX_GROUP_NAME_LENGTH, 'group_name_too_long'),
-});
-const newGroupSchema = groupNameSchema.extend({
+export const groupNameSchema = z
+  .string()
+  .trim()
+  .min(1, 'group_name_required')
+  .max(MAX_GROUP_NAME_LENGTH, 'group_name_too_long');
+const newGroupSchema = z.object({
+  name: groupNameSchema,
   memberIds: z.array(z.string()).min(1, 'one_member_required'),
 });
 
@@ -28,13 +26,13 @@ export type NewGroupValues = z.infer<typeof newGroupSchema>;
 
 type SaveCallback = (group: Conversation) => void;
 
-interface GroupForm<Values extends { name: string }> {
-  form: UseFormReturn<Values>;
+interface NewGroupForm {
+  form: UseFormReturn<NewGroupValues>;
   submitForm: (onSaved: SaveCallback) => void;
   isSubmitting: boolean;
 }
 
-export function useNewGroupForm(): GroupForm<NewGroupValues> {
+export function useNewGroupForm(): NewGroupForm {
   const form = useForm<NewGroupValues>({
     resolver: zodResolver(newGroupSchema),
     defaultValues: { name: '', memberIds: [] },
@@ -58,28 +56,6 @@ export function useNewGroupForm(): GroupForm<NewGroupValues> {
   return {
     form,
     submitForm: (onSaved) => void form.handleSubmit((values) => createGroup(values, onSaved))(),
-    isSubmitting: mutation.isPending,
-  };
-}
-
-export function useRenameGroupForm(group: Conversation): GroupForm<{ name: string }> {
-  const form = useForm({
-    resolver: zodResolver(groupNameSchema),
-    defaultValues: { name: group.title },
-  });
-  const mutation = useRenameGroup(group.id);
-  const showErrorToast = useErrorToast();
-
-  function saveName(name: string, onSaved: SaveCallback): void {
-    mutation.mutate(name, {
-      onSuccess: onSaved,
-      onError: (error) => applyFieldErrors(form, error) || showErrorToast(error),
-    });
-  }
-
-  return {
-    form,
-    submitForm: (onSaved) => void form.handleSubmit(({ name }) => saveName(name, onSaved))(),
     isSubmitting: mutation.isPending,
   };
 }
