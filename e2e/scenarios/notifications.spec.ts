@@ -76,3 +76,25 @@ test('a notification sent while offline arrives on reconnect', async ({ team, si
 
   await expect.poll(() => listPushBodies(page)).toEqual(['Lunch?']);
 });
+
+test('after an offline sign-out, the next account gets only its own', async ({ team, signIn }) => {
+  const { jonas, olena, tom } = team.accounts;
+  const page = await signIn(olena);
+  const olenaChatId = await createDirectChat(jonas, olena);
+  await sendMessage(jonas, olenaChatId, 'For Olena, before');
+  await expect.poll(() => listPushBodies(page)).toHaveLength(1);
+  await page.getByRole('tab', { name: 'Profile' }).click();
+  await page.context().setOffline(true);
+  await page.getByRole('button', { name: 'Sign out' }).click();
+  await page.getByRole('dialog').getByRole('button', { name: 'Sign out' }).click();
+  await page.getByLabel('E-mail', { exact: true }).fill(tom.email);
+  await page.getByLabel('Password', { exact: true }).fill(tom.password);
+  await page.context().setOffline(false);
+  await page.getByRole('button', { name: 'Sign in', exact: true }).click();
+  await expect(page.getByRole('heading', { name: 'Inbox' })).toBeVisible();
+
+  await sendMessage(jonas, olenaChatId, 'For Olena, after');
+  await sendMessage(jonas, await createDirectChat(jonas, tom), 'For Tom');
+
+  await expect.poll(() => listPushBodies(page)).toEqual(['For Tom']);
+});

@@ -8,6 +8,7 @@ export type Preferences = Schema<'NotificationPreferences'>;
 export type PreferencesUpdate = Schema<'NotificationPreferencesUpdate'>;
 export type TelegramLink = Schema<'TelegramLink'>;
 
+export const CHANNELS: Channel[] = ['push', 'email', 'telegram'];
 export const TOPICS: Topic[] = ['mention', 'assignment', 'status', 'due_soon', 'message'];
 
 export async function fetchPreferences(): Promise<Preferences> {

@@ -1,6 +1,6 @@
 import type { PreferenceChanges } from '@/hooks/notifications/usePreferences';
 import {
-  type Channel,
+  CHANNELS,
   type Preferences,
   type ServerNotification,
   type TelegramLink,
@@ -10,8 +10,6 @@ import { generateId } from '@/utils/generateId';
 
 import { type FakeRequest, paginateRows } from '../fakeRequest';
 import type { FakeServer } from '../FakeServer';
-
-const CHANNELS: Channel[] = ['push', 'email', 'telegram'];
 
 export class FakeNotificationsApi {
   readonly preferences: Preferences = {

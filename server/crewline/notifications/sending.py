@@ -129,9 +129,9 @@ def hold_for_translations(
 
 
 def record_success(contents: Sequence[Content]) -> None:
-    current_time = get_current_time()
     for content in contents:
-        content.row.delivery.sent_at = current_time
+        # Read per row, so that `sent_at` keeps the order within a batch.
+        content.row.delivery.sent_at = get_current_time()
         content.row.delivery.next_attempt_at = None
 
 

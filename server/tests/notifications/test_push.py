@@ -27,7 +27,7 @@ def test_socket_event_equals_the_listed_notification(team, run_jobs):
 def test_pages_list_the_newest_first(team, deliver):
     for text in ["1", "2", "3"]:
         team.send_message(team.manager, team.project_chat_id, text)
-        deliver()
+    deliver()
 
     first_page = team.executor.get("/notifications", params={"limit": 2}).json()
     rest = team.executor.get_items("/notifications", cursor=first_page["nextCursor"])

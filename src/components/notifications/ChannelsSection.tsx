@@ -13,7 +13,7 @@ import { SwitchRow } from '@/components/ui/SwitchRow';
 import { useIsOnline } from '@/contexts/ConnectionContext';
 import { useDisconnectTelegram, useUpdatePreferences } from '@/hooks/notifications/usePreferences';
 import { useTelegramLink } from '@/hooks/notifications/useTelegramLink';
-import type { Channel, Preferences } from '@/services/notifications.service';
+import { type Channel, CHANNELS, type Preferences } from '@/services/notifications.service';
 
 import { TelegramLinkSheet } from './TelegramLinkSheet';
 
@@ -28,19 +28,7 @@ export function ChannelsSection({ preferences }: { preferences: Preferences }): 
   const telegramLink = useTelegramLink();
   const [isLinkSheetOpen, setIsLinkSheetOpen] = useState(false);
   const { channels, availableChannels, isTelegramConnected } = preferences;
-  const hasTelegram = availableChannels.includes('telegram');
-
-  function getRowProps(channel: Channel) {
-    const isAvailable = availableChannels.includes(channel);
-    return {
-      label: t(`channels.${channel}`),
-      icon: CHANNEL_ICONS[channel],
-      description: isAvailable ? undefined : t('channels.unavailable'),
-      value: isAvailable && channels[channel],
-      disabled: !isAvailable || !isOnline,
-      onValueChange: (isOn: boolean) => updatePreferences({ channels: { [channel]: isOn } }),
-    };
-  }
+  const hasEveryChannel = availableChannels.length === CHANNELS.length;
 
   function startLinking(): void {
     telegramLink.requestLink();
@@ -62,25 +50,43 @@ export function ChannelsSection({ preferences }: { preferences: Preferences }): 
     }
   }
 
+  function renderChannel(channel: Channel): ReactNode {
+    const rowProps = { label: t(`channels.${channel}`), icon: CHANNEL_ICONS[channel] };
+    if (!availableChannels.includes(channel)) {
+      return <FormRow key={channel} {...rowProps} placeholder={t('channels.unavailable')} />;
+    }
+    if (channel === 'telegram' && !isTelegramConnected) {
+      return (
+        <SwitchRow
+          key={channel}
+          {...rowProps}
+          description={t('telegram.notConnected')}
+          disabled={!isOnline}
+          onValueChange={startLinking}
+          value={false}
+        />
+      );
+    }
+    return (
+      <SwitchRow
+        key={channel}
+        {...rowProps}
+        accessory={channel === 'telegram' && <Badge label={t('telegram.connected')} tone="green" />}
+        disabled={!isOnline}
+        onValueChange={(isOn) => updatePreferences({ channels: { [channel]: isOn } })}
+        value={channels[channel]}
+      />
+    );
+  }
+
   return (
     <>
-      <RowGroup title={t('channels.title')}>
-        <SwitchRow {...getRowProps('push')} />
-        <SwitchRow {...getRowProps('email')} />
-        {hasTelegram && !isTelegramConnected ? (
-          <SwitchRow
-            {...getRowProps('telegram')}
-            description={t('telegram.notConnected')}
-            onValueChange={startLinking}
-            value={false}
-          />
-        ) : (
-          <SwitchRow
-            {...getRowProps('telegram')}
-            accessory={hasTelegram && <Badge label={t('telegram.connected')} tone="green" />}
-          />
-        )}
-        {hasTelegram && isTelegramConnected && (
+      <RowGroup
+        footer={hasEveryChannel ? undefined : t('channels.unavailableFooter')}
+        title={t('channels.title')}
+      >
+        {CHANNELS.map(renderChannel)}
+        {isTelegramConnected && (
           <FormRow
             disabled={!isOnline}
             icon={Unlink}

@@ -45,7 +45,7 @@ export function QuietHoursSection({ quietHours }: Pick<Preferences, 'quietHours'
     <>
       <RowGroup footer={t('quietHours.footer')} title={t('quietHours.title')}>
         <SwitchRow
-          description={`${formatBoundary('start')} – ${formatBoundary('end')}`}
+          description={quietHours.enabled ? undefined : BOUNDARIES.map(formatBoundary).join(' – ')}
           disabled={!isOnline}
           icon={Moon}
           label={t('quietHours.switch')}
