@@ -4,6 +4,7 @@ import Send from 'lucide-react-native/icons/send';
 import Unlink from 'lucide-react-native/icons/unlink';
 import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useWindowDimensions } from 'react-native';
 
 import { Badge } from '@/components/ui/Badge';
 import { useConfirm } from '@/components/ui/ConfirmProvider';
@@ -18,6 +19,8 @@ import { type Channel, CHANNELS, type Preferences } from '@/services/notificatio
 import { TelegramLinkSheet } from './TelegramLinkSheet';
 
 const CHANNEL_ICONS = { push: Bell, email: Mail, telegram: Send };
+/** In a narrower window, or with larger text, the badge would break the row's label. */
+const MIN_WIDTH_FOR_BADGE = 360;
 
 export function ChannelsSection({ preferences }: { preferences: Preferences }): ReactNode {
   const { t } = useTranslation('notifications');
@@ -29,6 +32,11 @@ export function ChannelsSection({ preferences }: { preferences: Preferences }): 
   const [isLinkSheetOpen, setIsLinkSheetOpen] = useState(false);
   const { channels, availableChannels, isTelegramConnected } = preferences;
   const hasEveryChannel = availableChannels.length === CHANNELS.length;
+  const { width, fontScale } = useWindowDimensions();
+  const connectedStatusProps =
+    width / fontScale < MIN_WIDTH_FOR_BADGE
+      ? { description: t('telegram.connected') }
+      : { accessory: <Badge label={t('telegram.connected')} tone="green" /> };
 
   function startLinking(): void {
     telegramLink.requestLink();
@@ -71,7 +79,7 @@ export function ChannelsSection({ preferences }: { preferences: Preferences }): 
       <SwitchRow
         key={channel}
         {...rowProps}
-        accessory={channel === 'telegram' && <Badge label={t('telegram.connected')} tone="green" />}
+        {...(channel === 'telegram' && connectedStatusProps)}
         disabled={!isOnline}
         onValueChange={(isOn) => updatePreferences({ channels: { [channel]: isOn } })}
         value={channels[channel]}
