@@ -7,7 +7,7 @@ test('a new task appears under To do on two phones', async ({ team, signIn, t })
   const { jonas, tom } = team.accounts;
   const [managerPage, executorPage] = await Promise.all([signIn(jonas), signIn(tom)]);
   await Promise.all([openBoard(managerPage, t), openBoard(executorPage, t)]);
-  await expect(executorPage.getByText('No tasks yet')).toBeVisible();
+  await expect(executorPage.getByRole('heading', { name: 'No tasks yet' })).toBeVisible();
   const pressButton = (name: string) =>
     managerPage.getByRole('button', { name, exact: true }).click();
 

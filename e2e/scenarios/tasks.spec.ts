@@ -17,7 +17,7 @@ test('a deleted task leaves the board and returns after Undo', async ({ team, si
 
   await card.click();
   await page.getByRole('button', { name: 'Delete task' }).click();
-  await expect(page.getByText('No tasks yet')).toBeVisible();
+  await expect(page.getByRole('heading', { name: 'No tasks yet' })).toBeVisible();
   await page.getByRole('button', { name: 'Undo' }).click();
 
   await expect(card).toBeVisible();

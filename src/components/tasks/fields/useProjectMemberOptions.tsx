@@ -10,7 +10,7 @@ import { useProject } from '@/hooks/projects/useProjects';
 const SEARCHABLE_OPTION_COUNT = 9;
 
 interface MemberOptions {
-  /** The signed-in user first, then by name. */
+  /** The signed-in user first, then staff and then clients, each by name. */
   options: (SheetOption<string> & { member: Member })[];
   /** Set for a list that is long enough to search. */
   searchPlaceholder: string | undefined;
@@ -22,9 +22,16 @@ export function useProjectMemberOptions(projectId: string): MemberOptions {
   const { data: project } = useProject(projectId);
   const { data: members = [] } = useMembers();
 
+  function getRank({ id, role }: Member): number {
+    if (id === user.id) {
+      return 0;
+    }
+    return role === 'client' ? 2 : 1;
+  }
+
   const options = members
     .filter(({ id }) => project?.memberIds.includes(id))
-    .sort((first, second) => Number(second.id === user.id) - Number(first.id === user.id))
+    .sort((first, second) => getRank(first) - getRank(second))
     .map((member) => ({
       member,
       value: member.id,

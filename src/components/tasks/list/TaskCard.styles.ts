@@ -3,7 +3,7 @@ import { createThemedStyles } from '@/design/createThemedStyles';
 export const useStyles = createThemedStyles(({ spacing }) => ({
   card: { gap: spacing.sm, marginBottom: spacing.sm },
   heading: { gap: spacing.xxs },
-  badges: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.xs + spacing.xxs },
+  badges: { flexShrink: 1, flexDirection: 'row', flexWrap: 'wrap', gap: spacing.xs + spacing.xxs },
   footer: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
   facts: { flex: 1, flexDirection: 'row', flexWrap: 'wrap', columnGap: spacing.lg },
   fact: { flexDirection: 'row', alignItems: 'center', gap: spacing.xs },

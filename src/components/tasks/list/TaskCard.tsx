@@ -53,6 +53,26 @@ export const TaskCard = memo(function TaskCard({
   const doneCount = task.checklist.filter(({ isDone }) => isDone).length;
   const hiddenTagCount = task.tags.length - MAX_SHOWN_TAG_COUNT;
   const attachmentCount = task.attachments.length;
+  const hasFacts = !!dueText || task.commentCount > 0 || attachmentCount > 0;
+
+  // On a card without facts, the badges share the footer with the avatars.
+  const badges = (hasStatus || hasPriority || task.tags.length > 0 || itemCount > 0) && (
+    <View style={styles.badges}>
+      {hasStatus && <StatusBadge status={task.status} />}
+      {hasPriority && <PriorityBadge priority={task.priority} />}
+      {task.tags.slice(0, MAX_SHOWN_TAG_COUNT).map((tag) => (
+        <Badge key={tag} label={tag} />
+      ))}
+      {hiddenTagCount > 0 && <Badge label={`+${hiddenTagCount}`} />}
+      {itemCount > 0 && (
+        <Badge
+          icon={ListChecks}
+          label={`${doneCount}/${itemCount}`}
+          tone={doneCount === itemCount ? 'green' : 'neutral'}
+        />
+      )}
+    </View>
+  );
 
   const label = [
     task.displayTitle,
@@ -86,31 +106,16 @@ export const TaskCard = memo(function TaskCard({
           </AppText>
         )}
       </View>
-      {(hasStatus || hasPriority || task.tags.length > 0 || itemCount > 0) && (
-        <View style={styles.badges}>
-          {hasStatus && <StatusBadge status={task.status} />}
-          {hasPriority && <PriorityBadge priority={task.priority} />}
-          {task.tags.slice(0, MAX_SHOWN_TAG_COUNT).map((tag) => (
-            <Badge key={tag} label={tag} />
-          ))}
-          {hiddenTagCount > 0 && <Badge label={`+${hiddenTagCount}`} />}
-          {itemCount > 0 && (
-            <Badge
-              icon={ListChecks}
-              label={`${doneCount}/${itemCount}`}
-              tone={doneCount === itemCount ? 'green' : 'neutral'}
-            />
-          )}
-        </View>
-      )}
-      {(!!dueText || task.commentCount > 0 || attachmentCount > 0 || assignees.length > 0) && (
+      {hasFacts && badges}
+      {(hasFacts || !!badges || assignees.length > 0) && (
         <View style={styles.footer}>
           <View style={styles.facts}>
+            {!hasFacts && badges}
             {!!dueText && <CardFact icon={Calendar} isAlert={isLate} text={dueText} />}
             {task.commentCount > 0 && <CardFact icon={MessageCircle} text={task.commentCount} />}
             {attachmentCount > 0 && <CardFact icon={Paperclip} text={attachmentCount} />}
           </View>
-          <AvatarStack people={assignees} size="xs" />
+          <AvatarStack people={assignees} />
         </View>
       )}
     </Card>
