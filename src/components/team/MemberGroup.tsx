@@ -66,6 +66,7 @@ export function MemberGroup({ title, members }: MemberGroupProps): ReactNode {
         person={toAvatarPerson(member)}
         title={name}
         subtitle={member.email ?? undefined}
+        subtitleLineCount={1}
         label={`${name}, ${t(`common:roles.${member.role}`)}`}
         hasChevron={hasActions}
         onPress={hasActions ? openActions : undefined}

@@ -11,6 +11,7 @@ export interface ListRowProps {
   title: string;
   subtitle?: string;
   titleLineCount?: number;
+  subtitleLineCount?: number;
   leading?: ReactNode;
   /** Non-interactive content at the end of the row. */
   trailing?: ReactNode;
@@ -30,6 +31,7 @@ export function ListRow({
   title,
   subtitle,
   titleLineCount = 1,
+  subtitleLineCount = 2,
   leading,
   trailing,
   action,
@@ -51,7 +53,7 @@ export function ListRow({
           {title}
         </AppText>
         {!!subtitle && (
-          <AppText color="muted" numberOfLines={2} variant="caption">
+          <AppText color="muted" numberOfLines={subtitleLineCount} variant="caption">
             {subtitle}
           </AppText>
         )}
