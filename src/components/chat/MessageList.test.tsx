@@ -19,6 +19,7 @@ async function openSettledChat() {
   const firstMessage = chat.addMessage('First');
   chat.addMessages(5);
   const app = await chat.open();
+  await screen.findByText('First');
   await waitFor(() => expect(chat.conversation.unreadCount).toBe(0));
   expect(getRenderedMessageIds()).toContain(firstMessage.id);
   jest.mocked(useRecyclingState).mockClear();

@@ -30,7 +30,7 @@ describe('history', () => {
 
     await chat.open();
 
-    await screen.findByText('Note 3');
+    await screen.findByText('Note 1');
     expect(screen.getAllByText('Olena Melnyk')).toHaveLength(1);
   });
 

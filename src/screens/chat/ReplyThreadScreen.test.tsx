@@ -15,7 +15,7 @@ it('shows the parent with its replies', async () => {
   await user.press(await screen.findByRole('button', { name: /^1 reply/ }));
 
   expect(await screen.findByText('Inter')).toBeOnTheScreen();
-  expect(screen.getByText('Which font?')).toBeOnTheScreen();
+  expect(await screen.findByText('Which font?')).toBeOnTheScreen();
 });
 
 it('counts a sent reply', async () => {
@@ -59,5 +59,5 @@ it('keeps the replies of a deleted parent', async () => {
   await chat.open(reply.id);
 
   expect(await screen.findByText('Inter')).toBeOnTheScreen();
-  expect(screen.getByText('Message deleted')).toBeOnTheScreen();
+  expect(await screen.findByText('Message deleted')).toBeOnTheScreen();
 });
