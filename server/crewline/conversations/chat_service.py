@@ -92,7 +92,7 @@ def create_group(session: Session, actor: Actor, name: str | None, other_ids: se
 
 def create_chat(session: Session, actor: Actor, request: ConversationCreate) -> ConversationRead:
     other_ids = set(request.member_ids) - {actor.user_id}
-    if request.kind == ConversationKind.DIRECT:
+    if request.kind == "direct":
         conversation_id = open_direct_chat(session, actor, other_ids)
     else:
         conversation_id = create_group(session, actor, request.name, other_ids)

@@ -1,4 +1,4 @@
-import type { QueryClient } from '@tanstack/react-query';
+import type { QueryClient, QueryKey } from '@tanstack/react-query';
 
 import { isNotFoundError } from '@/api/apiError';
 import {
@@ -20,8 +20,12 @@ export const INBOX_FILTERS: InboxFilter[] = ['all', 'tasks', 'chats'];
 export const conversationKeys = {
   all: ['conversations'],
   unreadIds: ['conversations', 'unreadIds'],
-  list: (filter: InboxFilter) => ['conversations', 'list', filter],
-  detail: (conversationId: string | undefined) => ['conversations', 'detail', conversationId],
+  list: (filter: InboxFilter): QueryKey => ['conversations', 'list', filter],
+  detail: (conversationId: string | undefined): QueryKey => [
+    'conversations',
+    'detail',
+    conversationId,
+  ],
 };
 
 type ConversationPages = PagedData<Conversation>;
