@@ -1,4 +1,5 @@
 from enum import StrEnum
+from typing import Any
 from uuid import UUID
 
 from sqlalchemy import ForeignKey, Index
@@ -27,7 +28,7 @@ class WikiPage(Base):
     original_language: Mapped[str]
     # These three are derived from `body` on each save, so that no read parses Markdown. They hold
     # no task link label, and are therefore the same for every viewer.
-    headings: Mapped[list[dict[str, str | int]]] = mapped_column(JSONB, default=list)
+    headings: Mapped[list[dict[str, Any]]] = mapped_column(JSONB, default=list)
     plain_text: Mapped[str] = mapped_column(default="", deferred=True)
     search_tokens: Mapped[SearchTokens]
     revision_number: Mapped[int] = mapped_column(default=1)

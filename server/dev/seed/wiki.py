@@ -24,8 +24,8 @@ We release every Tuesday, once the review column is empty.
 
 | Environment | Address | Owner |
 | --- | --- | --- |
-| Staging | `staging.example.com` | Tom |
-| Production | `www.example.com` | Jonas |
+| Staging | `dev.example` | Tom |
+| Production | `www.example` | Jonas |
 
 ## Deploy
 

@@ -1,4 +1,3 @@
-import BookOpen from 'lucide-react-native/icons/book-open';
 import Link from 'lucide-react-native/icons/link';
 import List from 'lucide-react-native/icons/list';
 import Pencil from 'lucide-react-native/icons/pencil';
@@ -8,7 +7,6 @@ import { View } from 'react-native';
 
 import { TranslationToggle } from '@/components/translation/TranslationToggle';
 import { AppRefreshControl } from '@/components/ui/AppRefreshControl';
-import { EmptyState } from '@/components/ui/EmptyState';
 import { FloatingButton } from '@/components/ui/FloatingButton';
 import { IconButton } from '@/components/ui/IconButton';
 import { Notice } from '@/components/ui/Notice';
@@ -84,10 +82,6 @@ export function WikiPageView({
         />
       )}
       <MarkdownView
-        ListEmptyComponent={<EmptyState icon={BookOpen} title={t('page.emptyTitle')} />}
-        ListFooterComponent={
-          <RelatedTasks isShowingOriginal={isShowingOriginal} tasks={page.relatedTasks} />
-        }
         ListHeaderComponent={
           <View style={styles.labels}>
             {page.isSharedWithClient && <SharedBadge />}
@@ -99,6 +93,7 @@ export function WikiPageView({
           </View>
         }
         blocks={document.blocks}
+        footer={<RelatedTasks isShowingOriginal={isShowingOriginal} tasks={page.relatedTasks} />}
         highlightedHeading={document.headings[headingIndex]}
         isTranslated={!isShowingOriginal}
         refreshControl={<AppRefreshControl onRefresh={onRefresh} />}

@@ -1,6 +1,7 @@
 import {
   keepPreviousData,
   type QueryClient,
+  type QueryKey,
   skipToken,
   useInfiniteQuery,
   type UseInfiniteQueryResult,
@@ -32,8 +33,8 @@ export const wikiKeys = {
   all: ['wiki'],
   lists: ['wiki', 'list'],
   pages: ['wiki', 'page'],
-  getPageKey: (pageId: string | undefined) => ['wiki', 'page', pageId],
-  getRevisionsKey: (pageId: string) => ['wiki', 'revisions', pageId],
+  getPageKey: (pageId: string | undefined): QueryKey => ['wiki', 'page', pageId],
+  getRevisionsKey: (pageId: string): QueryKey => ['wiki', 'revisions', pageId],
 };
 
 interface PollingOptions {

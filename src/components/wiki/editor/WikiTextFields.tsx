@@ -1,7 +1,7 @@
-import { type ReactNode, useRef, useState } from 'react';
+import { type ComponentRef, type ReactNode, useRef, useState } from 'react';
 import { type Control, useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { type TextInput, View } from 'react-native';
+import { View } from 'react-native';
 
 import { TaskPickerSheet } from '@/components/tasks/TaskPickerSheet';
 import { AppTextInput } from '@/components/ui/AppTextInput';
@@ -26,7 +26,7 @@ export function WikiTextFields({ control, onTaskInserted }: WikiTextFieldsProps)
   const { getFieldMessage } = useErrorMessages('wiki');
   const title = useController({ control, name: 'title' });
   const body = useController({ control, name: 'body' });
-  const bodyInputRef = useRef<TextInput>(null);
+  const bodyInputRef = useRef<ComponentRef<typeof AppTextInput>>(null);
   const selectionRef = useRef<TextSelection>(undefined);
   // The input owns its selection except right after an edit: a controlled one disturbs typing.
   const [editedSelection, setEditedSelection] = useState<TextSelection>();

@@ -1,10 +1,7 @@
-import BookOpen from 'lucide-react-native/icons/book-open';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { AppText } from '@/components/ui/AppText';
-import { EmptyState } from '@/components/ui/EmptyState';
 import { useMarkdownDocument } from '@/hooks/wiki/useMarkdownDocument';
 import type { RelatedTask, WikiPageText } from '@/services/wiki.service';
 
@@ -17,13 +14,11 @@ interface MarkdownPreviewProps extends WikiPageText {
 
 /** A title and body that are not the current page: a draft or a revision. */
 export function MarkdownPreview({ title, body, relatedTasks }: MarkdownPreviewProps): ReactNode {
-  const { t } = useTranslation('wiki');
   const styles = useStyles();
   const { blocks } = useMarkdownDocument(body);
 
   return (
     <MarkdownView
-      ListEmptyComponent={<EmptyState icon={BookOpen} title={t('page.emptyTitle')} />}
       ListHeaderComponent={
         <View style={styles.header}>
           <AppText variant="largeTitle">{title}</AppText>

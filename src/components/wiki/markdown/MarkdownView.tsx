@@ -1,8 +1,18 @@
 import { FlashList, type FlashListProps, type FlashListRef } from '@shopify/flash-list';
-import { type ReactNode, useEffect, useEffectEvent, useRef, useState } from 'react';
+import BookOpen from 'lucide-react-native/icons/book-open';
+import {
+  type ReactElement,
+  type ReactNode,
+  useEffect,
+  useEffectEvent,
+  useRef,
+  useState,
+} from 'react';
+import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import type { ASTNode } from 'react-native-markdown-display';
 
+import { EmptyState } from '@/components/ui/EmptyState';
 import type { RelatedTask } from '@/services/wiki.service';
 import { logFailure } from '@/utils/logFailure';
 import type { DocumentHeading } from '@/utils/wiki/markdownDocument';
@@ -11,11 +21,18 @@ import { MarkdownContext } from './MarkdownContext';
 import { markdownRenderer } from './markdownRenderer';
 import { useStyles } from './MarkdownView.styles';
 
+// The footer is an item because `scrollToIndex` stops at the end of the items, which would keep
+// the last sections from reaching the top.
+const FOOTER_ITEM = 'footer';
+
+type ListItem = ASTNode | typeof FOOTER_ITEM;
+
 interface MarkdownViewProps extends Pick<
-  FlashListProps<ASTNode>,
-  'ListHeaderComponent' | 'ListFooterComponent' | 'ListEmptyComponent' | 'refreshControl'
+  FlashListProps<ListItem>,
+  'ListHeaderComponent' | 'refreshControl'
 > {
   blocks: ASTNode[];
+  footer?: ReactNode;
   relatedTasks: RelatedTask[];
   isTranslated?: boolean;
   highlightedHeading?: DocumentHeading;
@@ -31,14 +48,16 @@ function MarkdownBlock({ node }: { node: ASTNode }): ReactNode {
 /** Mounts only the blocks near the viewport, so the length of a page does not slow it. */
 export function MarkdownView({
   blocks,
+  footer,
   relatedTasks,
   isTranslated = false,
   highlightedHeading,
   scrollRequest,
   ...listProps
 }: MarkdownViewProps): ReactNode {
+  const { t } = useTranslation('wiki');
   const styles = useStyles();
-  const listRef = useRef<FlashListRef<ASTNode>>(null);
+  const listRef = useRef<FlashListRef<ListItem>>(null);
   const [isLaidOut, setIsLaidOut] = useState(false);
   // A cached page can lack the heading until its refetch arrives.
   const hasHeading = highlightedHeading !== undefined;
@@ -59,18 +78,33 @@ export function MarkdownView({
     }
   }, [isLaidOut, scrollRequest, hasHeading]);
 
+  function renderItem({ item }: { item: ListItem }): ReactElement {
+    if (item !== FOOTER_ITEM) {
+      return <MarkdownBlock node={item} />;
+    }
+    return (
+      <View style={styles.footer}>
+        {blocks.length === 0 && (
+          <View style={styles.emptyState}>
+            <EmptyState icon={BookOpen} title={t('page.emptyTitle')} />
+          </View>
+        )}
+        {footer}
+      </View>
+    );
+  }
+
   return (
     <MarkdownContext
       value={{ relatedTasks, isTranslated, highlightedNodeKey: highlightedHeading?.nodeKey }}
     >
       <FlashList
         {...listProps}
-        contentContainerStyle={styles.content}
-        data={blocks}
-        getItemType={(node) => node.type}
+        data={[...blocks, FOOTER_ITEM]}
+        getItemType={(item) => (item === FOOTER_ITEM ? item : item.type)}
         onLoad={() => setIsLaidOut(true)}
         ref={listRef}
-        renderItem={({ item }) => <MarkdownBlock node={item} />}
+        renderItem={renderItem}
       />
     </MarkdownContext>
   );
