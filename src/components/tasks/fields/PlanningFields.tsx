@@ -67,6 +67,7 @@ export function PlanningFields({
           {...getRowProps('assigneeIds', canAssign)}
           icon={Users}
           label={t('fields.assignees')}
+          placeholder={t(projectId === '' ? 'assignees.needsProject' : 'fields.none')}
           value={assignees.map(({ name }) => name).join(', ')}
         >
           {assignees.length > 1 && <AvatarStack maxCount={4} people={assignees} />}
