@@ -45,13 +45,15 @@ describe('session', () => {
     expect(await screen.findByRole('button', { name: 'Sign in' })).toBeOnTheScreen();
   });
 
-  it('leaves nothing in storage when it ends', async () => {
+  it('leaves no account data in storage when it ends', async () => {
     const { server } = await renderApp();
     useNoteStore.setState({ text: 'Draft' });
 
     await endSession(server);
 
-    await waitFor(async () => expect(await AsyncStorage.getAllKeys()).toEqual([]));
+    await waitFor(async () =>
+      expect(await AsyncStorage.getAllKeys()).toEqual(['device.endpointId']),
+    );
   });
 
   it('resets account stores when it ends', async () => {

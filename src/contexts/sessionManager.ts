@@ -88,6 +88,11 @@ export class SessionManager {
 
   /** Does not wait for the server, so it also works offline. */
   signOut = (): void => {
+    // When the user deletes the account, the server ends the session before it responds.
+    if (this.store.getState().session === null) {
+      this.setState({ isExpired: false });
+      return;
+    }
     revokeSession().catch(logFailure('Revoking the session'));
     this.closeSession({ isExpired: false });
   };
