@@ -10,6 +10,9 @@ from sqlalchemy.orm import Session
 from crewline.settings import get_settings
 
 AFTER_COMMIT_KEY = "after_commit_callbacks"
+# JIT compilation takes longer than any query here takes to execute. The default page cost assumes
+# a spinning disk, and makes the planner read all conversations of a large workspace for one Inbox.
+CONNECTION_OPTIONS = "-c timezone=UTC -c jit=off -c random_page_cost=1.1"
 
 
 def parse_database_url(database_url: str) -> URL:
@@ -28,8 +31,7 @@ def get_engine() -> Engine:
         pool_use_lifo=True,
         # Statement parameters hold message text, which must not reach the logs.
         hide_parameters=True,
-        # JIT compilation takes longer than any query of this server takes to execute.
-        connect_args={"connect_timeout": 5, "options": "-c timezone=UTC -c jit=off"},
+        connect_args={"connect_timeout": 5, "options": CONNECTION_OPTIONS},
     )
 
 
