@@ -24,6 +24,7 @@ import { useStyles } from './MarkdownView.styles';
 // The footer is an item because `scrollToIndex` stops at the end of the items, which would keep
 // the last sections from reaching the top.
 const FOOTER_ITEM = 'footer';
+const MAX_SCROLL_ATTEMPT_COUNT = 4;
 
 type ListItem = ASTNode | typeof FOOTER_ITEM;
 
@@ -38,6 +39,19 @@ interface MarkdownViewProps extends Pick<
   highlightedHeading?: DocumentHeading;
   /** Each new value scrolls to `highlightedHeading`, or to the top if there is none. */
   scrollRequest?: object;
+}
+
+/** A jump relies on estimated heights, so repeat it until the block's offset no longer changes. */
+async function scrollToBlock(list: FlashListRef<ListItem>, index: number): Promise<void> {
+  let previousOffset: number | undefined;
+  for (let attempt = 0; attempt < MAX_SCROLL_ATTEMPT_COUNT; attempt++) {
+    await list.scrollToIndex({ index });
+    const offset = list.getLayout(index)?.y;
+    if (offset === previousOffset) {
+      return;
+    }
+    previousOffset = offset;
+  }
 }
 
 function MarkdownBlock({ node }: { node: ASTNode }): ReactNode {
@@ -63,12 +77,13 @@ export function MarkdownView({
   const hasHeading = highlightedHeading !== undefined;
 
   const scrollToHeading = useEffectEvent(() => {
-    if (highlightedHeading) {
-      listRef.current
-        ?.scrollToIndex({ index: highlightedHeading.blockIndex })
-        .catch(logFailure('Scrolling to a heading'));
+    const list = listRef.current;
+    if (list && highlightedHeading) {
+      scrollToBlock(list, highlightedHeading.blockIndex).catch(
+        logFailure('Scrolling to a heading'),
+      );
     } else {
-      listRef.current?.scrollToTop();
+      list?.scrollToTop();
     }
   });
 
