@@ -1,0 +1,5 @@
+import { createThemedStyles } from '@/design/createThemedStyles';
+
+export const useStyles = createThemedStyles(() => ({
+  container: { flex: 1 },
+}));
