@@ -1,17 +1,16 @@
 """The life cycle that invitation links and password reset links share."""
 
 from collections.abc import Sequence
-from typing import Literal, TypeVar
+from typing import Literal
 
 from sqlalchemy import ColumnElement, and_, update
 from sqlalchemy.orm import Session
 
 from crewline.core.clock import get_current_time
 from crewline.core.link_tokens import decode_link_token, encode_link_token
-from crewline.models.link import EmailedLink
+from crewline.models.link import EmailedLink, LinkT
 from crewline.settings import get_settings
 
-LinkT = TypeVar("LinkT", bound=EmailedLink)
 RefusalReason = Literal["unknown", "used", "revoked", "expired", "account_exists"]
 
 

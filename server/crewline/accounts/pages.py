@@ -65,7 +65,7 @@ def get_field_errors(error: ValidationError) -> dict[str, str]:
     }
 
 
-def build_app_url(email: str | None = None) -> str:
+def build_sign_in_url(email: str | None = None) -> str:
     parameters = {"serverUrl": get_settings().public_url} | ({"email": email} if email else {})
     return f"crewline://sign-in?{urlencode(parameters)}"
 
@@ -92,7 +92,7 @@ def render_refusal_page(
         REFUSAL_STATUSES.get(error.reason, HTTPStatus.GONE),
         title=catalogue.get_text(language, f"refusal.{error.reason}.title"),
         message=catalogue.get_text(language, f"refusal.{error.reason}.message"),
-        app_url=build_app_url(),
+        app_url=build_sign_in_url(),
     )
 
 
@@ -103,5 +103,5 @@ def render_completion_page(title: str, email: str, language: str) -> HTMLRespons
         title=title,
         email=email,
         server_url=get_settings().public_url,
-        app_url=build_app_url(email),
+        app_url=build_sign_in_url(email),
     )

@@ -1,9 +1,17 @@
-from sqlalchemy import select
+from collections.abc import Collection
+from uuid import UUID
+
+from sqlalchemy import any_, bindparam, select
 from sqlalchemy.orm import Session
 
 from crewline.accounts.schemas import CurrentUser, Permissions, WorkspaceSummary
-from crewline.models.account import User
+from crewline.core.errors import UnauthorizedError
+from crewline.models.account import AuthSession, User
 from crewline.models.workspace import MANAGING_ROLES, Membership, Role, Workspace
+
+DISPLAY_NAMES_STATEMENT = select(User.id, User.display_name).where(
+    User.id == any_(bindparam("user_ids"))
+)
 
 
 def find_active_user(session: Session, email: str) -> User | None:
@@ -12,6 +20,22 @@ def find_active_user(session: Session, email: str) -> User | None:
         .outerjoin(Membership, Membership.user_id == User.id)
         .where(User.email == email, Membership.removed_at.is_(None))
     )
+
+
+def get_display_names(session: Session, user_ids: Collection[UUID]) -> dict[UUID, str]:
+    if not user_ids:
+        return {}
+    rows = session.execute(DISPLAY_NAMES_STATEMENT, {"user_ids": list(user_ids)})
+    return {row.id: row.display_name for row in rows}
+
+
+def lock_auth_session(session: Session, auth_session_id: UUID) -> AuthSession:
+    """Block a concurrent sign-out, or refuse a session that ended after authentication."""
+    for_key_share = {"read": True, "key_share": True}
+    auth_session = session.get(AuthSession, auth_session_id, with_for_update=for_key_share)
+    if auth_session is None:
+        raise UnauthorizedError
+    return auth_session
 
 
 def build_permissions(role: Role | None) -> Permissions:

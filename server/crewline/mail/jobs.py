@@ -5,10 +5,10 @@ from sqlalchemy.orm import Session
 from crewline.accounts.emails import build_reset_email
 from crewline.core.celery_app import celery_app
 from crewline.core.database import begin_transaction
-from crewline.mail.layout import AddressedEmail, render_html, render_text
-from crewline.mail.service import SEND_LINK_EMAILS_JOB, LinkT, claim_due_link, record_attempt
+from crewline.mail.layout import AddressedEmail
+from crewline.mail.service import SEND_LINK_EMAILS_JOB, claim_due_link, record_attempt
 from crewline.mail.smtp import EmailDeliveryError, is_email_configured, send_email
-from crewline.models.link import Invitation, PasswordReset
+from crewline.models.link import Invitation, LinkT, PasswordReset
 from crewline.workspaces.emails import build_invitation_email
 from crewline.workspaces.events import publish_invitation
 
@@ -16,9 +16,8 @@ SCAN_INTERVAL_SECONDS = 15
 
 
 def attempt_delivery(email: AddressedEmail) -> EmailDeliveryError | None:
-    recipient, content = email
     try:
-        send_email(recipient, content.subject, render_text(content), render_html(content))
+        send_email(*email)
     except EmailDeliveryError as error:
         return error
     return None

@@ -1,7 +1,6 @@
 """Durable delivery of link e-mails. The row is the queue, and the job only wakes a worker."""
 
 from datetime import timedelta
-from typing import TypeVar
 
 import structlog
 from sqlalchemy import select
@@ -11,15 +10,13 @@ from crewline.core.backoff import get_retry_delay
 from crewline.core.celery_app import enqueue_job
 from crewline.core.clock import get_current_time
 from crewline.mail.smtp import EmailDeliveryError, is_email_configured
-from crewline.models.link import EmailedLink
+from crewline.models.link import EmailedLink, LinkT
 
 logger = structlog.get_logger(__name__)
 
 SEND_LINK_EMAILS_JOB = "mail.send_link_emails"
 # If a worker dies while it sends, the e-mail becomes due again after this time.
 CLAIM_DURATION = timedelta(minutes=3)
-
-LinkT = TypeVar("LinkT", bound=EmailedLink)
 
 
 def schedule_link_email(session: Session, link: EmailedLink) -> None:

@@ -6,6 +6,7 @@ from urllib.parse import urlsplit
 import aiosmtplib
 
 from crewline.core.clock import get_current_time
+from crewline.mail.layout import EmailContent, render_html, render_text
 from crewline.settings import get_settings
 
 SMTP_TIMEOUT_SECONDS = 20
@@ -24,18 +25,18 @@ def is_email_configured() -> bool:
     return bool(settings.smtp_host and settings.smtp_sender)
 
 
-def build_message(recipient: str, subject: str, text: str, html: str) -> EmailMessage:
+def build_message(recipient: str, content: EmailContent) -> EmailMessage:
     settings = get_settings()
     message = EmailMessage()
     message["From"] = settings.smtp_sender
     message["To"] = recipient
     # A subject holds text that users wrote, and a header cannot hold a line break.
-    message["Subject"] = " ".join(subject.split())
+    message["Subject"] = " ".join(content.subject.split())
     message["Date"] = format_datetime(get_current_time())
     message["Message-ID"] = make_msgid(domain=urlsplit(settings.public_url).hostname)
     message["Auto-Submitted"] = "auto-generated"
-    message.set_content(text)
-    message.add_alternative(html, subtype="html")
+    message.set_content(render_text(content))
+    message.add_alternative(render_html(content), subtype="html")
     return message
 
 
@@ -45,11 +46,11 @@ def is_recipient_rejected(error: Exception) -> bool:
     )
 
 
-def send_email(recipient: str, subject: str, text: str, html: str) -> None:
+def send_email(recipient: str, content: EmailContent) -> None:
     """Block until the SMTP server has accepted the e-mail, or raise `EmailDeliveryError`."""
     settings = get_settings()
     sending = aiosmtplib.send(
-        build_message(recipient, subject, text, html),
+        build_message(recipient, content),
         hostname=settings.smtp_host,
         port=settings.smtp_port,
         username=settings.smtp_username,

@@ -1,6 +1,7 @@
 """Single-use links that are sent by e-mail. Each row is also its e-mail's delivery record."""
 
 from datetime import datetime
+from typing import TypeVar
 from uuid import UUID
 
 from sqlalchemy import ForeignKey
@@ -22,6 +23,9 @@ class EmailedLink(Base):
     email_due_at: Mapped[datetime | None] = mapped_column(index=True)
     email_attempt_count: Mapped[int] = mapped_column(default=0)
     email_sent_at: Mapped[datetime | None]
+
+
+LinkT = TypeVar("LinkT", bound=EmailedLink)
 
 
 class Invitation(EmailedLink):

@@ -3,13 +3,14 @@
 from collections.abc import Sequence
 from functools import partial
 
-from crewline.mail.layout import EmailContent, render_html, render_text
+from crewline.mail.layout import EmailContent
 from crewline.mail.smtp import send_email
 from crewline.models.conversation import ConversationKind
 from crewline.models.notification import NotificationTopic
-from crewline.notifications.content import Content, catalogue
+from crewline.notifications.content import Content
 from crewline.notifications.links import build_web_url
 from crewline.notifications.telegram import client as telegram_client
+from crewline.notifications.texts import NOTIFICATION_TEXTS
 
 MAX_EMAIL_MESSAGE_COUNT = 20
 
@@ -17,7 +18,7 @@ MAX_EMAIL_MESSAGE_COUNT = 20
 def build_email(contents: Sequence[Content]) -> EmailContent:
     """`contents` is one delivery, or the new messages of one conversation, oldest first."""
     first, row = contents[0], contents[0].row
-    get_text = partial(catalogue.get_text, row.recipient.read_language)
+    get_text = partial(NOTIFICATION_TEXTS.get_text, row.recipient.read_language)
     if row.delivery.topic is NotificationTopic.MESSAGE:
         is_direct = row.conversation.kind is ConversationKind.DIRECT
         key = "email_direct_messages" if is_direct else "email_messages"
@@ -37,9 +38,8 @@ def build_email(contents: Sequence[Content]) -> EmailContent:
 
 
 def send_notification_email(contents: Sequence[Content]) -> None:
-    email = build_email(contents)
     if address := contents[0].row.recipient.email:
-        send_email(address, email.subject, render_text(email), render_html(email))
+        send_email(address, build_email(contents))
 
 
 def send_telegram_message(content: Content) -> None:

@@ -7,24 +7,22 @@ from functools import partial
 from uuid import UUID
 
 from babel.dates import format_skeleton
-from sqlalchemy import select
 from sqlalchemy.orm import Session
 
-from crewline.core.i18n import Catalogue, get_catalogue_language
+from crewline.accounts.queries import get_display_names
+from crewline.core.i18n import get_catalogue_language
 from crewline.messages.mentions import render_mentions
-from crewline.models.account import User
 from crewline.models.conversation import ConversationKind
 from crewline.models.notification import NotificationTopic
 from crewline.models.translation import SourceField, TranslationStatus
 from crewline.notifications.delivery_rows import DeliveryRow
+from crewline.notifications.texts import NOTIFICATION_TEXTS
 from crewline.translation.lookup import LocalizedText, localize_texts
 from crewline.translation.scheduling import TranslationKey
 from crewline.translation.sources import SourceText, list_source_texts
 
 # With the title and the link, this stays under Telegram's 4,096 UTF-16 code units.
 MAX_EXCERPT_LENGTH = 1000
-
-catalogue = Catalogue("crewline.notifications")
 
 
 @dataclass(frozen=True)
@@ -55,21 +53,13 @@ def load_translations(
     return translations
 
 
-def load_mentioned_names(session: Session, rows: Sequence[DeliveryRow]) -> dict[UUID, str]:
-    user_ids = {user_id for row in rows if row.message for user_id in row.message.mentions}
-    if not user_ids:
-        return {}
-    users = session.execute(select(User.id, User.display_name).where(User.id.in_(user_ids)))
-    return {user.id: user.display_name for user in users}
-
-
 def build_excerpt(text: str) -> str:
     return text if len(text) <= MAX_EXCERPT_LENGTH else f"{text[: MAX_EXCERPT_LENGTH - 1]}…"
 
 
 def describe_task_event(row: DeliveryRow) -> str:
     delivery, language = row.delivery, row.recipient.read_language
-    get_text = partial(catalogue.get_text, language, actor=row.actor_name)
+    get_text = partial(NOTIFICATION_TEXTS.get_text, language, actor=row.actor_name)
     if delivery.due_date:
         locale = get_catalogue_language(language)
         return get_text("due_soon", date=format_skeleton("MMMMd", delivery.due_date, locale=locale))
@@ -80,7 +70,9 @@ def describe_task_event(row: DeliveryRow) -> str:
 
 def describe_message(row: DeliveryRow, conversation_title: str, excerpt: str) -> tuple[str, str]:
     """Return the title and the body."""
-    get_text = partial(catalogue.get_text, row.recipient.read_language, actor=row.actor_name)
+    get_text = partial(
+        NOTIFICATION_TEXTS.get_text, row.recipient.read_language, actor=row.actor_name
+    )
     is_direct = row.conversation.kind is ConversationKind.DIRECT
     if row.delivery.topic is NotificationTopic.MENTION:
         key = "direct_mention" if is_direct else "mention"
@@ -114,11 +106,14 @@ def build_content(
     names = {user_id: mentioned_names[user_id] for user_id in row.message.mentions}
     excerpt = build_excerpt(render_mentions(texts[SourceField.TEXT].text, names))
     if not excerpt:
-        excerpt = catalogue.get_text(language, "files", count=len(row.message.attachment_ids))
+        excerpt = NOTIFICATION_TEXTS.get_text(
+            language, "files", count=len(row.message.attachment_ids)
+        )
     return Content(row, *describe_message(row, title, excerpt), is_pending)
 
 
 def build_contents(session: Session, rows: Sequence[DeliveryRow]) -> list[Content]:
     translations = load_translations(session, rows)
-    mentioned_names = load_mentioned_names(session, rows)
+    mentioned_ids = {user_id for row in rows if row.message for user_id in row.message.mentions}
+    mentioned_names = get_display_names(session, mentioned_ids)
     return [build_content(row, translations, mentioned_names) for row in rows]

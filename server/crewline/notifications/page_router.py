@@ -6,9 +6,9 @@ from fastapi.responses import HTMLResponse
 
 from crewline.accounts.pages import BrowserLanguage, render_page
 from crewline.core.database import begin_transaction
-from crewline.notifications.content import catalogue
 from crewline.notifications.links import APP_URL_PREFIX
 from crewline.notifications.queries import find_app_url
+from crewline.notifications.texts import NOTIFICATION_TEXTS
 
 router = APIRouter(include_in_schema=False)
 
@@ -21,6 +21,6 @@ def show_open_page(delivery_id: UUID, language: BrowserLanguage) -> HTMLResponse
     return render_page(
         "notifications/templates/open.html",
         language,
-        get_text=partial(catalogue.get_text, language),
+        get_text=partial(NOTIFICATION_TEXTS.get_text, language),
         app_url=app_url or APP_URL_PREFIX,
     )

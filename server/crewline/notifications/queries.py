@@ -6,7 +6,7 @@ from sqlalchemy.orm import Session
 
 from crewline.authorization.actor import Actor
 from crewline.core.pagination import Page, PageRequest, apply_keyset, build_page
-from crewline.models.account import AuthSession, User
+from crewline.models.account import User
 from crewline.models.notification import (
     DEFAULT_QUIET_HOURS_END,
     DEFAULT_QUIET_HOURS_START,
@@ -89,10 +89,6 @@ def build_notification(content: Content) -> NotificationRead:
         created_at=delivery.created_at,
         sent_at=delivery.sent_at,
     )
-
-
-def get_sign_in_time(session: Session, auth_session_id: UUID) -> datetime:
-    return session.get_one(AuthSession, auth_session_id).created_at
 
 
 def list_notifications(

@@ -5,6 +5,7 @@ from typing import Annotated
 from fastapi import APIRouter, Query
 from pydantic import AwareDatetime
 
+from crewline.accounts.queries import lock_auth_session
 from crewline.authorization.actor import SessionToken, begin_member_transaction
 from crewline.core.pagination import Page, PageQuery
 from crewline.notifications import queries, settings_service
@@ -39,7 +40,9 @@ def list_notifications(
     with begin_member_transaction(token) as (session, actor):
         start_time = (sent_after or MIN_TIMESTAMP).astimezone(UTC)
         if since_sign_in:
-            start_time = max(start_time, queries.get_sign_in_time(session, token.auth_session_id))
+            start_time = max(
+                start_time, lock_auth_session(session, token.auth_session_id).created_at
+            )
         return queries.list_notifications(session, actor, start_time, page)
 
 

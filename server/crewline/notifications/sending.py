@@ -3,12 +3,12 @@
 from collections.abc import Sequence
 from datetime import datetime, timedelta
 from uuid import UUID
-from zlib import crc32
 
 import structlog
-from sqlalchemy import any_, bindparam, delete, func, select, update
+from sqlalchemy import any_, bindparam, delete, select, update
 from sqlalchemy.orm import Session
 
+from crewline.core.advisory_locks import try_advisory_lock
 from crewline.core.backoff import get_retry_delay
 from crewline.core.celery_app import enqueue_job
 from crewline.core.clock import get_current_time
@@ -43,8 +43,7 @@ def list_due_channels(session: Session) -> list[NotificationChannel]:
 
 def try_lock_channel(session: Session, channel: NotificationChannel) -> bool:
     """One sender per channel keeps the order, and an outage then blocks only one worker slot."""
-    lock_key = crc32(f"notifications.{channel}".encode())
-    return bool(session.scalar(select(func.pg_try_advisory_xact_lock(lock_key))))
+    return try_advisory_lock(session, f"notifications:{channel}")
 
 
 def list_batch_ids(session: Session, channel: NotificationChannel) -> list[UUID]:

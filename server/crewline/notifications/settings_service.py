@@ -9,6 +9,7 @@ from sqlalchemy import delete, update
 from sqlalchemy.dialects.postgresql import insert
 from sqlalchemy.orm import Session
 
+from crewline.accounts.queries import lock_auth_session
 from crewline.authorization.actor import Actor
 from crewline.core.celery_app import enqueue_job
 from crewline.core.clock import get_current_time
@@ -82,6 +83,7 @@ def update_preferences(
 def register_device(
     session: Session, actor: Actor, auth_session_id: UUID, registration: DeviceRegistration
 ) -> DeviceRead:
+    lock_auth_session(session, auth_session_id)
     endpoint_id = registration.endpoint_id or registration.token
     # A sign-out without a connection leaves the previous account's row for this installation.
     session.execute(delete(DeviceToken).where(DeviceToken.endpoint_id == endpoint_id))

@@ -79,12 +79,12 @@ def translate_items(
         dict.fromkeys(segment for text in texts.values() for segment in text.list_segment_texts())
     )
     try:
-        answers = engine.translate_segments(segments, engine_pair)
+        translated_segments = engine.translate_segments(segments, engine_pair)
     except EngineError:
         fail_items(kind, items)
         raise
     connection.record_engine_success()
-    translations = dict(zip(segments, answers, strict=True))
+    translations = dict(zip(segments, translated_segments, strict=True))
     for item, text in texts.items():
         complete_item(item, text, translations)
     publish_translations(kind, [item.key for item in items])

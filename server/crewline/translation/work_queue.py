@@ -4,12 +4,12 @@ from collections.abc import Collection, Iterator
 from contextlib import contextmanager
 from datetime import datetime
 from typing import NamedTuple
-from zlib import crc32
 
-from sqlalchemy import ColumnElement, and_, delete, exists, func, select, tuple_, update
+from sqlalchemy import ColumnElement, and_, delete, exists, select, tuple_, update
 from sqlalchemy.dialects.postgresql import insert
 from sqlalchemy.orm import Session
 
+from crewline.core.advisory_locks import try_advisory_lock
 from crewline.core.clock import get_current_time
 from crewline.core.database import begin_transaction
 from crewline.models.translation import SourceKind, TextChange, Translation, TranslationStatus
@@ -55,9 +55,8 @@ def needs_translation(source: SourceText | None, language: str) -> bool:
 @contextmanager
 def try_lock_queue(kind: SourceKind) -> Iterator[bool]:
     """Yield whether this worker holds the queue. PostgreSQL releases it if the worker dies."""
-    lock_id = crc32(f"translation:{kind}".encode())
     with begin_transaction() as session:
-        yield bool(session.scalar(select(func.pg_try_advisory_xact_lock(lock_id))))
+        yield try_advisory_lock(session, f"translation:{kind}")
 
 
 def has_due_work(session: Session, kind: SourceKind) -> bool:

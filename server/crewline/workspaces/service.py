@@ -117,8 +117,9 @@ def delete_account(session: Session, account: VerifiedAccount) -> None:
         return
     actor = lock_actor(session, actor)
     user = lock_verified_user(session, account)
+    end_membership(session, actor, actor)
     # The accepted invitations are the only other rows that hold the address.
     session.execute(delete(Invitation).where(match_invitee(actor, str(user.email))))
+    # Last in lock order: clearing the unique `email` blocks every insert that refers to the user.
     anonymize_account(session, user)
-    end_membership(session, actor, actor)
     publish_member(session, user.id)

@@ -1,6 +1,7 @@
 import pytest
 from aiosmtpd.controller import Controller
 
+from crewline.mail.layout import EmailContent
 from crewline.mail.smtp import EmailDeliveryError, send_email
 from dev.loopback import find_free_port
 
@@ -14,7 +15,16 @@ class FakeRefusingHandler:
 
 
 def send_test_email():
-    send_email("nora@example.com", "Subject", "Text", "<p>Text</p>")
+    content = EmailContent(
+        language="en",
+        subject="Subject",
+        heading="Heading",
+        paragraphs=["Text"],
+        action_label="Open",
+        action_url="https://example.com",
+        footer="Footer",
+    )
+    send_email("nora@example.com", content)
 
 
 def test_email_has_a_text_and_an_html_part(smtp_server):

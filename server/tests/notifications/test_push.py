@@ -1,9 +1,14 @@
+from concurrent.futures import ThreadPoolExecutor
+
 import pytest
 from sqlalchemy import select
 
+from crewline.accounts.service import sign_out
 from crewline.core.database import begin_transaction
+from crewline.core.tokens import decode_session_token
 from crewline.models.notification import DeviceToken
 from tests.notifications.steps import list_pushes, mention, update_task
+from tests.support.locks import wait_for_blocked_transaction
 from tests.support.team_fixtures import PASSWORD
 
 DEVICE = {"token": "token-1", "platform": "ios", "endpointId": "installation-1"}
@@ -111,3 +116,14 @@ def test_installation_belongs_to_its_latest_account(team):
     team.manager.post("/devices", json=DEVICE).raise_for_status()
 
     assert list_device_owner_ids() == [team.manager.id]
+
+
+def test_registration_during_a_sign_out_is_unauthorized(team):
+    device = {"token": "token", "platform": "ios"}
+
+    with ThreadPoolExecutor(1) as pool, begin_transaction() as session:
+        sign_out(session, decode_session_token(team.executor.token).auth_session_id)
+        registration = pool.submit(team.executor.post, "/devices", json=device)
+        wait_for_blocked_transaction()
+
+    assert registration.result().status_code == 401

@@ -1,3 +1,12 @@
+from concurrent.futures import ThreadPoolExecutor
+from uuid import UUID
+
+from crewline.authorization.actor import find_actor
+from crewline.authorization.conversations import load_conversation
+from crewline.core.database import begin_transaction
+from crewline.messages.schemas import MessageCreate
+from crewline.messages.service import send_message
+from tests.support.locks import wait_for_blocked_transaction
 from tests.support.team_fixtures import PASSWORD
 from tests.workspaces.steps import get_error, join_team
 
@@ -55,3 +64,16 @@ def test_deletion_needs_the_password(team):
 def test_last_owner_cannot_delete_the_account(team):
     assert get_error(delete_account(team.owner)) == (409, "last_owner")
     assert team.owner.get("/me").json()["email"] == team.owner.email
+
+
+def test_deletion_does_not_deadlock_with_a_comment_on_an_assigned_task(team):
+    thread_id = UUID(team.create_task(assigneeIds=[team.executor.id])["conversationId"])
+
+    with ThreadPoolExecutor(1) as pool, begin_transaction() as session:
+        author = find_actor(session, UUID(team.manager.id))
+        load_conversation(session, author, thread_id, lock=True)
+        deletion = pool.submit(delete_account, team.executor)
+        wait_for_blocked_transaction()
+        send_message(session, author, thread_id, MessageCreate(text="Hello"))
+
+    assert deletion.result().status_code == 204

@@ -12,10 +12,10 @@ from sqlalchemy.orm import Session
 from crewline.core.database import begin_transaction
 from crewline.core.errors import RateLimitError
 from crewline.core.rate_limits import count_attempt
-from crewline.notifications.content import catalogue
 from crewline.notifications.telegram import client
 from crewline.notifications.telegram.client import ChatMessage, TelegramError
 from crewline.notifications.telegram.linking import CODE_LENGTH, connect_chat, disconnect_chat
+from crewline.notifications.texts import NOTIFICATION_TEXTS
 
 logger = structlog.get_logger(__name__)
 
@@ -30,19 +30,19 @@ def answer_message(session: Session, message: ChatMessage) -> str:
     chat_id, language = str(message.chat.id), message.sender.language_code.partition("-")[0]
     if message.text.strip() == "/stop":
         disconnect_chat(session, chat_id)
-        return catalogue.get_text(language, "bot_disconnected")
+        return NOTIFICATION_TEXTS.get_text(language, "bot_disconnected")
     # The "Open Telegram" link sends "/start <code>"; a user may also type the code alone.
     code = "".join(message.text.removeprefix("/start").split()).upper()
     if not code:
-        return catalogue.get_text(language, "bot_help")
+        return NOTIFICATION_TEXTS.get_text(language, "bot_help")
     try:
         count_attempt(CODE_ATTEMPT_LIMIT, chat_id)
     except RateLimitError:
-        return catalogue.get_text(language, "bot_rate_limited")
+        return NOTIFICATION_TEXTS.get_text(language, "bot_rate_limited")
     user = connect_chat(session, chat_id, code) if CODE_PATTERN.fullmatch(code) else None
     if user is None:
-        return catalogue.get_text(language, "bot_invalid_code")
-    return catalogue.get_text(user.read_language, "bot_connected", name=user.display_name)
+        return NOTIFICATION_TEXTS.get_text(language, "bot_invalid_code")
+    return NOTIFICATION_TEXTS.get_text(user.read_language, "bot_connected", name=user.display_name)
 
 
 def handle_message(message: ChatMessage) -> None:
