@@ -9,7 +9,7 @@ import { useRequiredContext } from './useRequiredContext';
 
 type SessionActions = Pick<
   SessionManager,
-  'signIn' | 'signOut' | 'expireSession' | 'setServerUrl' | 'updateUser'
+  'signIn' | 'signOut' | 'expireSession' | 'closeDeletedAccount' | 'setServerUrl' | 'updateUser'
 >;
 
 const SessionStateContext = createContext<SessionState | null>(null);

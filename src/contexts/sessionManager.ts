@@ -24,8 +24,8 @@ export interface SessionState {
   /** Empty when the build has no default and the user has not entered an address. */
   serverUrl: string;
   session: Session | null;
-  /** True after the server, not the user, ended the last session. */
-  isExpired: boolean;
+  /** Why the last session ended, unless the user signed out. */
+  endReason: 'expired' | 'accountDeleted' | null;
 }
 
 export interface SessionManagerOptions {
@@ -42,7 +42,7 @@ export class SessionManager {
     isRestored: false,
     serverUrl: '',
     session: null,
-    isExpired: false,
+    endReason: null,
   }));
 
   private readonly options: SessionManagerOptions;
@@ -83,23 +83,24 @@ export class SessionManager {
     await this.pendingCleanup;
     await writeStoredSession(this.options.deviceAdapters.tokenStorage, session);
     await openAccountStores(user.id);
-    this.setState({ session, serverUrl, isExpired: false });
+    this.setState({ session, serverUrl, endReason: null });
   };
 
   /** Does not wait for the server, so it also works offline. */
   signOut = (): void => {
-    // When the user deletes the account, the server ends the session before it responds.
-    if (this.store.getState().session === null) {
-      this.setState({ isExpired: false });
-      return;
-    }
     revokeSession().catch(logFailure('Revoking the session'));
-    this.closeSession({ isExpired: false });
+    this.closeSession(null);
   };
 
   /** Signs out locally after the server has ended the session. */
   expireSession = (): void => {
-    this.closeSession({ isExpired: true });
+    this.closeSession('expired');
+  };
+
+  /** The session may have expired already, since the server ends it before it responds. */
+  closeDeletedAccount = (): void => {
+    this.closeSession('accountDeleted');
+    this.setState({ endReason: 'accountDeleted' });
   };
 
   updateUser = (user: CurrentUser): void => {
@@ -112,11 +113,11 @@ export class SessionManager {
     }
   };
 
-  private closeSession({ isExpired }: Pick<SessionState, 'isExpired'>): void {
+  private closeSession(endReason: SessionState['endReason']): void {
     if (this.store.getState().session === null) {
       return;
     }
-    this.setState({ session: null, isExpired });
+    this.setState({ session: null, endReason });
     closeAccountStores();
 
     const { tokenStorage, fileCache, notificationDisplay, backgroundTask } =

@@ -15,7 +15,7 @@ interface SignInNoticeProps {
 export function SignInNotice({ error, onRetry }: SignInNoticeProps): ReactNode {
   const { t } = useTranslation(['auth', 'common']);
   const { getErrorMessage } = useErrorMessages('auth');
-  const { isExpired } = useSessionState();
+  const { endReason } = useSessionState();
 
   if (error instanceof NetworkError) {
     return (
@@ -30,5 +30,5 @@ export function SignInNotice({ error, onRetry }: SignInNoticeProps): ReactNode {
   if (error) {
     return <Notice kind="error" message={getErrorMessage(error)} />;
   }
-  return isExpired && <Notice message={t('common:errors.unauthorized')} />;
+  return endReason === 'expired' && <Notice message={t('common:errors.unauthorized')} />;
 }
