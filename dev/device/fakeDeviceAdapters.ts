@@ -10,6 +10,7 @@ import { FakeLinkSharer } from './FakeLinkSharer';
 import { FakeNotificationDisplay } from './FakeNotificationDisplay';
 import { FakePhotoSaver } from './FakePhotoSaver';
 import { FakePushGateway } from './FakePushGateway';
+import { FakeSystemAppearance } from './FakeSystemAppearance';
 import { FakeTimePicker } from './FakeTimePicker';
 import { FakeTokenStorage } from './FakeTokenStorage';
 
@@ -21,6 +22,7 @@ export interface FakeDeviceAdapters extends DeviceAdapters {
   linkSharer: FakeLinkSharer;
   notificationDisplay: FakeNotificationDisplay;
   backgroundTask: FakeBackgroundTask;
+  systemAppearance: FakeSystemAppearance;
   pushGateway: FakePushGateway;
 }
 
@@ -46,6 +48,7 @@ export function createFakeDeviceAdapters(): FakeDeviceAdapters {
     },
     notificationDisplay: new FakeNotificationDisplay(),
     backgroundTask: new FakeBackgroundTask(),
+    systemAppearance: new FakeSystemAppearance(),
     pushGateway,
     createPushGateway: () => pushGateway,
   };

@@ -1,4 +1,5 @@
 import { renderApp } from '@dev/testing/renderApp';
+import { focusManager } from '@tanstack/react-query';
 import { act, screen, waitFor } from '@testing-library/react-native';
 
 const BANNER_TEXT = /You’re offline/;
@@ -8,7 +9,10 @@ async function advanceTime(durationMs: number): Promise<void> {
 }
 
 beforeEach(() => jest.useFakeTimers());
-afterEach(() => jest.useRealTimers());
+afterEach(() => {
+  jest.useRealTimers();
+  focusManager.setFocused(undefined);
+});
 
 describe('offline banner', () => {
   it('shows at once when the device goes offline', async () => {
@@ -43,6 +47,16 @@ describe('offline banner', () => {
     await advanceTime(3_000);
 
     expect(screen.getByText(BANNER_TEXT)).toBeOnTheScreen();
+  });
+
+  it('stays hidden after a socket drop in the background', async () => {
+    const { server } = await renderApp();
+    focusManager.setFocused(false);
+
+    server.setReachable(false);
+    await advanceTime(10_000);
+
+    expect(screen.queryByText(BANNER_TEXT)).not.toBeOnTheScreen();
   });
 
   it('hides when the server is reachable again', async () => {

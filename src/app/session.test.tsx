@@ -4,6 +4,7 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 import { act, screen, waitFor } from '@testing-library/react-native';
 
 import { createAccountStore } from '@/contexts/accountStore';
+import { useThemePreference } from '@/contexts/themePreference';
 
 const useNoteStore = createAccountStore('note', { text: '' });
 
@@ -97,5 +98,15 @@ describe('session', () => {
     await renderApp({ server });
 
     await waitFor(() => expect(server.accounts.user.timeZone).toBe('UTC'));
+  });
+});
+
+describe('theme', () => {
+  it("applies to the system's dialogs", async () => {
+    const { deviceAdapters } = await renderApp();
+
+    await act(async () => useThemePreference.getState().setThemePreference('dark'));
+
+    expect(deviceAdapters.systemAppearance.colorScheme).toBe('dark');
   });
 });

@@ -2,6 +2,8 @@ import { DefaultTheme, type Theme as NavigationTheme } from '@react-navigation/n
 import { setBackgroundColorAsync } from 'expo-system-ui';
 import { useEffect } from 'react';
 
+import { useDeviceAdapters } from '@/contexts/DeviceAdaptersContext';
+import { useThemePreference } from '@/contexts/themePreference';
 import { useTheme } from '@/design/ThemeProvider';
 
 export function useNavigationTheme(): NavigationTheme {
@@ -20,9 +22,16 @@ export function useNavigationTheme(): NavigationTheme {
   };
 }
 
-/** Colours the window behind the app, which shows during transitions and under the keyboard. */
+/** Applies the theme to the system's dialogs, and to the window that shows during transitions. */
 export function useSystemAppearance(): void {
+  const { systemAppearance } = useDeviceAdapters();
+  const { themePreference } = useThemePreference();
   const backgroundColor = useTheme().colors.background.screen;
+
+  useEffect(() => {
+    systemAppearance.setColorScheme(themePreference === 'system' ? 'unspecified' : themePreference);
+  }, [systemAppearance, themePreference]);
+
   useEffect(() => {
     void setBackgroundColorAsync(backgroundColor);
   }, [backgroundColor]);

@@ -1,4 +1,4 @@
-import { onlineManager } from '@tanstack/react-query';
+import { focusManager, onlineManager } from '@tanstack/react-query';
 import {
   createContext,
   type ReactNode,
@@ -24,25 +24,39 @@ function useIsDeviceOnline(): boolean {
   return useSyncExternalStore(onlineManager.subscribe, () => onlineManager.isOnline());
 }
 
+/** Only time in the foreground counts, since a phone closes the sockets of a background app. */
 function useIsSocketDown(socketClient: SocketClient): boolean {
   const [isSocketDown, setIsSocketDown] = useState(false);
 
   useEffect(() => {
-    const startTimer = () => setTimeout(() => setIsSocketDown(true), DISCONNECT_GRACE_PERIOD_MS);
-    let timer: ReturnType<typeof setTimeout> | undefined = startTimer();
+    let isConnected = false;
+    let timer: ReturnType<typeof setTimeout> | undefined;
 
-    const removeClosedListener = socketClient.addListener('connection.closed', () => {
-      timer ??= startTimer();
-    });
-    const removeOpenedListener = socketClient.addListener('connection.opened', () => {
-      clearTimeout(timer);
-      timer = undefined;
-      setIsSocketDown(false);
-    });
+    function updateTimer(): void {
+      if (isConnected || !focusManager.isFocused()) {
+        clearTimeout(timer);
+        timer = undefined;
+      } else {
+        timer ??= setTimeout(() => setIsSocketDown(true), DISCONNECT_GRACE_PERIOD_MS);
+      }
+    }
+
+    updateTimer();
+    const unsubscribeFunctions = [
+      focusManager.subscribe(updateTimer),
+      socketClient.addListener('connection.closed', () => {
+        isConnected = false;
+        updateTimer();
+      }),
+      socketClient.addListener('connection.opened', () => {
+        isConnected = true;
+        updateTimer();
+        setIsSocketDown(false);
+      }),
+    ];
     return () => {
       clearTimeout(timer);
-      removeClosedListener();
-      removeOpenedListener();
+      unsubscribeFunctions.forEach((unsubscribe) => unsubscribe());
     };
   }, [socketClient]);
 

@@ -8,6 +8,7 @@ import type { LinkSharer } from './linkSharer';
 import type { NotificationDisplay } from './notificationDisplay';
 import type { PhotoSaver } from './photoSaver';
 import type { PushGatewayFactory } from './pushGateway';
+import type { SystemAppearance } from './systemAppearance';
 import type { TokenStorage } from './tokenStorage';
 
 /** The device capabilities that an entry point hands to the app. */
@@ -22,5 +23,6 @@ export interface DeviceAdapters {
   dateTimePicker: DateTimePicker;
   notificationDisplay: NotificationDisplay;
   backgroundTask: BackgroundTask;
+  systemAppearance: SystemAppearance;
   createPushGateway: PushGatewayFactory;
 }

@@ -5,11 +5,14 @@ import { View } from 'react-native';
 import { AppPressable } from './AppPressable';
 import { AppText } from './AppText';
 import { Icon } from './Icon';
-import type { SwitchProps } from './Switch';
 import { useStyles } from './SwitchRow.styles';
 import { SwitchTrack } from './SwitchTrack';
 
-interface SwitchRowProps extends SwitchProps {
+interface SwitchRowProps {
+  label: string;
+  value: boolean;
+  onValueChange: (value: boolean) => void;
+  disabled?: boolean;
   description?: string;
   icon?: LucideIcon;
   /** Non-interactive content before the switch. */

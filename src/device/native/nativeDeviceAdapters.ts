@@ -1,4 +1,4 @@
-import { Platform } from 'react-native';
+import { Appearance, Platform } from 'react-native';
 
 import type { DeviceAdapters } from '../deviceAdapters';
 import { dialogDateTimePicker } from './dialogDateTimePicker';
@@ -24,4 +24,5 @@ export const nativeDeviceAdapters: Omit<DeviceAdapters, 'createPushGateway'> = {
   dateTimePicker: Platform.OS === 'android' ? dialogDateTimePicker : inlineDateTimePicker,
   notificationDisplay: createNativeNotificationDisplay(),
   backgroundTask: nativeBackgroundTask,
+  systemAppearance: Appearance,
 };

@@ -1,0 +1,9 @@
+import type { SystemAppearance } from '@/device/systemAppearance';
+
+export class FakeSystemAppearance implements SystemAppearance {
+  colorScheme = 'unspecified';
+
+  setColorScheme(colorScheme: string): void {
+    this.colorScheme = colorScheme;
+  }
+}
