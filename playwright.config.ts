@@ -31,6 +31,7 @@ export default defineConfig<PhoneOptions>({
   },
   projects: [
     { name: 'e2e', testMatch: ['acceptance/*.spec.ts', 'scenarios/*.spec.ts'] },
+    { name: 'benchmark', testDir: 'e2e/benchmarks', timeout: 600_000 },
     { name: 'light', testDir: 'e2e/screenshots', use: { deviceScaleFactor: 2 } },
     {
       name: 'dark',

@@ -3,11 +3,13 @@
 from uuid import UUID, uuid4
 
 from fastapi import APIRouter
+from sqlalchemy import text
 
 from crewline.accounts.service import start_session
 from crewline.core.database import begin_transaction
 from crewline.core.schemas import Schema
 from crewline.models.account import User
+from dev.seed.bulk import insert_messages, insert_tasks
 from dev.seed.demo import seed_demo_workspace
 from dev.seed.workspace import read_demo_accounts, seed_workspace
 
@@ -27,6 +29,14 @@ class FixtureWorkspace(Schema):
     project_ids: dict[str, UUID]
     task_ids: dict[str, UUID]
     conversation_ids: dict[str, UUID]
+
+
+class BulkData(Schema):
+    member_ids: list[UUID]
+    project_id: UUID
+    task_count: int
+    conversation_id: UUID
+    message_count: int
 
 
 @router.post("/workspaces")
@@ -52,3 +62,11 @@ def create_workspace(has_demo_content: bool, read_language: str) -> FixtureWorks
             task_ids=demo.task_ids,
             conversation_ids=demo.conversation_ids,
         )
+
+
+@router.post("/bulk-data")
+def insert_bulk_data(data: BulkData) -> None:
+    with begin_transaction() as session:
+        insert_tasks(session, data.project_id, data.member_ids, data.task_count)
+        insert_messages(session, data.conversation_id, data.member_ids, data.message_count)
+        session.execute(text("ANALYZE"))
