@@ -21,8 +21,7 @@ function createProject(platform) {
     moduleNameMapper: {
       '^@/(.*)$': '<rootDir>/src/$1',
       '^@dev/(.*)$': '<rootDir>/dev/$1',
-      '^lucide-react-native/icons/(.*)$':
-        '<rootDir>/node_modules/lucide-react-native/dist/cjs/icons/$1.js',
+      '^lucide-react-native/icons/': '<rootDir>/dev/testing/IconStub.ts',
     },
     transformIgnorePatterns: [
       `/node_modules/(?!(${TRANSPILED_PACKAGES.join('|')}))`,
@@ -34,6 +33,9 @@ function createProject(platform) {
 
 module.exports = {
   projects: [createProject('ios'), createProject('android')],
+  // The default leaves one core idle, and so runs serially on two cores.
+  maxWorkers: '100%',
+  workerIdleMemoryLimit: '1GB',
   // The first test of a file also pays for transpiling the app on a cold cache.
   testTimeout: 60_000,
 };

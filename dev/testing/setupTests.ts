@@ -2,6 +2,7 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 import { notifyManager, timeoutManager } from '@tanstack/react-query';
 import { act, configure } from '@testing-library/react-native';
 
+import { NetworkError } from '@/api/apiError';
 import { i18n } from '@/locales/i18n';
 
 jest.mock('@react-native-async-storage/async-storage', () =>
@@ -40,7 +41,26 @@ jest.requireActual('react-native-reanimated').setUpTests();
 configure({ asyncUtilTimeout: 10_000 });
 
 // Query results arrive on a timer, outside the test's own act scopes.
-notifyManager.setNotifyFunction((notify) => act(notify));
+notifyManager.setBatchNotifyFunction((notify) => act(notify));
+
+// React captures a stack trace for every element it creates, and Jest raises the limit to 100.
+Error.stackTraceLimit = 10;
+
+const { warn: logWarning, error: logError } = console;
+
+// Background work logs its failure whenever a test makes the server unreachable.
+console.warn = (...values) => {
+  if (!values.some((value) => value instanceof NetworkError)) {
+    logWarning(...values);
+  }
+};
+
+// Lists, tabs and sheets update on their own timers, which no act scope of a test can cover.
+console.error = (...values) => {
+  if (!String(values[0]).includes('not wrapped in act(')) {
+    logError(...values);
+  }
+};
 
 // The cache's garbage-collection timers run for days and must not keep the process alive.
 timeoutManager.setTimeoutProvider<NodeJS.Timeout>({
