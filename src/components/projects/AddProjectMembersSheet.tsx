@@ -12,6 +12,8 @@ interface AddProjectMembersSheetProps {
   onClose: () => void;
   candidates: Member[];
   onAdd: (userIds: string[]) => void;
+  /** Set for a user who may invite people to the workspace. */
+  onInvite?: () => void;
 }
 
 export function AddProjectMembersSheet({
@@ -19,8 +21,9 @@ export function AddProjectMembersSheet({
   onClose,
   candidates,
   onAdd,
+  onInvite,
 }: AddProjectMembersSheetProps): ReactNode {
-  const { t } = useTranslation('projects');
+  const { t } = useTranslation(['projects', 'team']);
   const [selectedIds, setSelectedIds] = useState<string[]>([]);
   const hasCandidates = candidates.length > 0;
 
@@ -40,12 +43,14 @@ export function AddProjectMembersSheet({
       onClose={closeSheet}
       title={t('members.add')}
       footer={
-        hasCandidates && (
+        hasCandidates ? (
           <Button
             label={t('members.addSelected')}
             onPress={addSelectedMembers}
             disabled={selectedIds.length === 0}
           />
+        ) : (
+          onInvite && <Button label={t('team:invite.title')} onPress={onInvite} />
         )
       }
     >

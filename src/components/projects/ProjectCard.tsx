@@ -7,11 +7,11 @@ import { ProjectPicture } from './ProjectPicture';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { useAvatarPerson } from '@/hooks/members/useAvatarPerson';
-import { useLanguageName } from '@/hooks/common/useLanguageName';
 import { useMembersById } from '@/hooks/members/useMembers';
 import { useStyles } from './ProjectCard.styles';
 import { useTranslation } from 'react-i18next';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
+import { useProjectSummary } from '@/hooks/projects/useProjectSummary';
 import type { Project, ProjectTaskCounts } from '@/services/projects.service';
 
 interface ProjectCardProps {
@@ -30,12 +30,11 @@ export function ProjectCard({
 }: ProjectCardProps): ReactNode {
   const { t } = useTranslation('projects');
   const styles = useStyles();
-  const getLanguageName = useLanguageName();
   const toAvatarPerson = useAvatarPerson();
   const membersById = useMembersById();
 
   const people = project.memberIds.flatMap((id) => membersById[id] ?? []).map(toAvatarPerson);
-  const summary = `${t('memberCount', { count: project.memberIds.length })} · ${getLanguageName(project.language)}`;
+  const summary = useProjectSummary(project);
   const doneCount = counts?.doneCount ?? 0;
   const taskCount = doneCount + (counts?.openCount ?? 0);
   const progressText =

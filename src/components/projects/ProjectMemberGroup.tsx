@@ -4,6 +4,8 @@ import { IconButton } from '@/components/ui/IconButton';
 import { IconTile } from '@/components/ui/IconTile';
 import { ListRow } from '@/components/ui/ListRow';
 import type { Member } from '@/api/types';
+import { useCurrentUser } from '@/contexts/SessionContext';
+import { useAppNavigation } from '@/navigation/useAppNavigation';
 import type { Project } from '@/services/projects.service';
 import { type ReactNode, useState } from 'react';
 import { RowGroup } from '@/components/ui/RowGroup';
@@ -18,13 +20,20 @@ import { isInEveryProject } from '@/utils/roles';
 
 export function ProjectMemberGroup({ project }: { project: Project }): ReactNode {
   const { t } = useTranslation(['projects', 'common']);
+  const navigation = useAppNavigation();
   const confirm = useConfirm();
+  const { permissions } = useCurrentUser();
   const isOnline = useIsOnline();
   const { data: members = [] } = useMembers();
   const { addMembers, removeMember } = useProjectActions(project);
   const [isAddSheetOpen, setIsAddSheetOpen] = useState(false);
 
   const isProjectMember = (member: Member) => project.memberIds.includes(member.id);
+
+  function openInvitationForm(): void {
+    setIsAddSheetOpen(false);
+    navigation.navigate('InviteMember');
+  }
 
   async function confirmRemoval({ id, displayName }: Member): Promise<void> {
     const isConfirmed = await confirm({
@@ -77,6 +86,7 @@ export function ProjectMemberGroup({ project }: { project: Project }): ReactNode
         onClose={() => setIsAddSheetOpen(false)}
         candidates={members.filter((member) => !isProjectMember(member))}
         onAdd={addMembers}
+        onInvite={permissions.canManageMembers ? openInvitationForm : undefined}
       />
     </>
   );

@@ -1,16 +1,13 @@
 import { z } from 'zod';
 
+import { countCharacters } from '@/utils/countCharacters';
+
 export const MAX_TITLE_LENGTH = 200;
 export const MAX_TAG_LENGTH = 40;
 export const MAX_TAG_COUNT = 20;
 const MAX_DESCRIPTION_LENGTH = 10_000;
 const MAX_ESTIMATE_HOURS = 999;
 const ESTIMATE_STEP_HOURS = 0.25;
-
-/** The server counts code points, while `length` counts an emoji twice. */
-function countCharacters(text: string): number {
-  return Array.from(text).length;
-}
 
 // Messages are error codes.
 export const titleSchema = z

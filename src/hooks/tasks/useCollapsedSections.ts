@@ -1,4 +1,5 @@
 import { createAccountStore } from '@/contexts/accountStore';
+import { toggleValue } from '@/utils/toggleValue';
 
 const useCollapsedStore = createAccountStore<{ keys: string[] }>('collapsedTaskSections', {
   keys: [],
@@ -10,7 +11,5 @@ export function useCollapsedSections(): string[] {
 }
 
 export function toggleSection(key: string): void {
-  useCollapsedStore.setState(({ keys }) => ({
-    keys: keys.includes(key) ? keys.filter((otherKey) => otherKey !== key) : [...keys, key],
-  }));
+  useCollapsedStore.setState(({ keys }) => ({ keys: toggleValue(keys, key) }));
 }

@@ -5,6 +5,7 @@ import { useDebouncedCallback } from 'use-debounce';
 import { z } from 'zod';
 
 import type { WikiPage, WikiPageText } from '@/services/wiki.service';
+import { countCharacters } from '@/utils/countCharacters';
 
 import { getWikiDraft, setWikiDraft, type WikiDraft } from './wikiDrafts';
 
@@ -12,9 +13,6 @@ const MAX_TITLE_LENGTH = 200;
 const MAX_BODY_LENGTH = 200_000;
 const DRAFT_DEBOUNCE_MS = 500;
 const EMPTY_PAGE: WikiDraft = { title: '', body: '', revisionNumber: 0 };
-
-// The server counts code points, where `length` counts an emoji twice.
-const countCharacters = (text: string) => Array.from(text).length;
 
 const pageTextSchema = z.object({
   title: z

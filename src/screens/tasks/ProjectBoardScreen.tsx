@@ -22,8 +22,8 @@ import { ScreenHeader } from '@/components/ui/ScreenHeader';
 import { UnavailableState } from '@/components/ui/UnavailableState';
 import { useIsOnline } from '@/contexts/ConnectionContext';
 import { useCurrentUser } from '@/contexts/SessionContext';
-import { useLanguageName } from '@/hooks/common/useLanguageName';
 import { useProject } from '@/hooks/projects/useProjects';
+import { useProjectSummary } from '@/hooks/projects/useProjectSummary';
 import { type BoardFilters, useBoard } from '@/hooks/tasks/useBoard';
 import { useToday } from '@/hooks/tasks/useToday';
 import type { ScreenProps } from '@/navigation/routes';
@@ -35,9 +35,9 @@ import { useStyles } from './ProjectBoardScreen.styles';
 export function ProjectBoardScreen({ route }: ScreenProps<'ProjectBoard'>): ReactNode {
   const { t } = useTranslation(['tasks', 'common']);
   const navigation = useAppNavigation();
-  const getLanguageName = useLanguageName();
   const { projectId } = route.params;
   const { data: project, error } = useProject(projectId);
+  const summary = useProjectSummary(project);
   const conversationId = project?.conversationId;
 
   return (
@@ -62,10 +62,7 @@ export function ProjectBoardScreen({ route }: ScreenProps<'ProjectBoard'>): Reac
           )
         }
         onBack={navigation.goBack}
-        subtitle={
-          project &&
-          `${t('board.memberCount', { count: project.memberIds.length })} · ${getLanguageName(project.language)}`
-        }
+        subtitle={summary}
         title={project?.name ?? t('fields.project')}
       />
       {isNotFoundError(error) ? (

@@ -89,6 +89,57 @@ describe('TaskEditorScreen for a new task', () => {
     expect(secondRequest?.body).toEqual(firstRequest?.body);
   });
 
+  it('saves an edit made between a lost response and the retry', async () => {
+    const { user, server, titleField, pressSave } = await renderNewTask({
+      sourceText: 'Fix login',
+    });
+    server.http.dropNextResponse('POST /tasks');
+    await pressSave();
+    await screen.findByText('No connection');
+
+    await user.paste(titleField, 'Fix sign-in');
+    await pressSave();
+
+    await waitForDetail();
+    expect(server.http.getRequests('PATCH /tasks/:id')[0]?.body).toEqual({ title: 'Fix sign-in' });
+  });
+
+  it('saves the task with an uploaded file', async () => {
+    const { user, pressSave } = await renderNewTask({ sourceText: 'Fix login' });
+    await user.press(screen.getByRole('button', { name: 'Add attachment' }));
+    await user.press(await screen.findByRole('button', { name: 'Document' }));
+    await screen.findByRole('button', { name: 'Remove Project brief.pdf' });
+
+    await pressSave();
+
+    await waitForDetail();
+    expect(await screen.findByText('Project brief.pdf')).toBeOnTheScreen();
+  });
+
+  it('saves no task while an upload has failed', async () => {
+    const { user, server, pressSave } = await renderNewTask({ sourceText: 'Fix login' });
+    server.http.dropNextRequest('POST /attachments');
+    await user.press(screen.getByRole('button', { name: 'Add attachment' }));
+    await user.press(await screen.findByRole('button', { name: 'Document' }));
+    await screen.findByRole('button', { name: /^Retry/ });
+
+    await pressSave();
+
+    expect(await screen.findByText(/^A file didn’t upload/)).toBeOnTheScreen();
+    expect(server.http.getRequests('POST /tasks')).toEqual([]);
+  });
+
+  it('keeps the typed text when the only project is archived', async () => {
+    const server = new FakeServer();
+    const { id: projectId } = server.projects.addProject();
+    await renderEditor(server, { projectId, sourceText: 'Fix login' });
+
+    await act(async () => server.projects.updateProject(projectId, { archived: true }));
+
+    expect(await screen.findByText(/^This project is archived/)).toBeOnTheScreen();
+    expect(screen.getByLabelText('Title')).toHaveDisplayValue('Fix login');
+  });
+
   it('creates a task from a message', async () => {
     const { server, pressSave } = await renderNewTask({
       sourceMessageId: 'message',
@@ -138,6 +189,17 @@ describe('TaskEditorScreen for an existing task', () => {
     await updateElsewhere({ priority: 'urgent' });
 
     expect(await screen.findByText('Updated by someone else')).toBeOnTheScreen();
+  });
+
+  it('disables saving for an executor who was unassigned meanwhile', async () => {
+    const server = new FakeServer({ role: 'executor' });
+    const assigneeIds = [server.accounts.user.id];
+    const { updateElsewhere } = await renderExistingTask({ assigneeIds }, server);
+
+    await updateElsewhere({ assigneeIds: [] });
+
+    expect(await screen.findByText('You can no longer edit this task.')).toBeOnTheScreen();
+    expect(screen.getByRole('button', { name: 'Save' })).toBeDisabled();
   });
 
   it('sends only the changed field', async () => {

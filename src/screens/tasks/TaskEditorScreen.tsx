@@ -1,5 +1,5 @@
 import FolderKanban from 'lucide-react-native/icons/folder-kanban';
-import type { ReactNode } from 'react';
+import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { QueryView } from '@/components/common/QueryView';
@@ -9,6 +9,7 @@ import { TaskSkeleton } from '@/components/tasks/TaskSkeleton';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { Screen } from '@/components/ui/Screen';
 import { ScreenHeader } from '@/components/ui/ScreenHeader';
+import { UnavailableState } from '@/components/ui/UnavailableState';
 import { useProjects } from '@/hooks/projects/useProjects';
 import { useTask } from '@/hooks/tasks/useTask';
 import type { RootStackParams, ScreenProps } from '@/navigation/routes';
@@ -37,7 +38,11 @@ function ExistingTaskEditor({ taskId }: { taskId: string }) {
       {!query.data && (
         <ScreenHeader backIcon="close" onBack={navigation.goBack} title={t('detail.edit')} />
       )}
-      <QueryView query={query} skeleton={<TaskSkeleton />}>
+      <QueryView
+        query={query}
+        skeleton={<TaskSkeleton />}
+        unavailable={<UnavailableState onBack={navigation.goBack} />}
+      >
         {(task) => <ExistingTaskForm task={task} />}
       </QueryView>
     </>
@@ -49,8 +54,13 @@ function NewTaskEditor({ projectId, ...source }: NonNullable<RootStackParams['Ta
   const navigation = useAppNavigation();
   const query = useProjects();
   const projects = query.data?.filter(({ canCreateTasks }) => canCreateTasks) ?? [];
+  // The form keeps its typed text when the last active project is archived meanwhile.
+  const [isFormShown, setIsFormShown] = useState(false);
+  if (projects.length > 0 && !isFormShown) {
+    setIsFormShown(true);
+  }
 
-  if (projects.length > 0) {
+  if (isFormShown) {
     const initialProject =
       projects.length === 1 ? projects[0] : projects.find(({ id }) => id === projectId);
     return <NewTaskForm {...source} projectId={initialProject?.id} />;

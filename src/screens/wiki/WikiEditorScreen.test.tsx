@@ -160,3 +160,12 @@ describe('conflict', () => {
     expect(await findBodyInput()).toHaveDisplayValue('Theirs');
   });
 });
+
+it('disables saving after a demotion to executor', async () => {
+  const { server } = await renderEditorWithChanges();
+
+  await act(async () => server.accounts.updateUser({ role: 'executor' }));
+
+  expect(await screen.findByText(/^Your role has changed/)).toBeOnTheScreen();
+  expect(await findButton('Save')).toBeDisabled();
+});

@@ -62,7 +62,7 @@ export function WikiListScreen(): ReactNode {
           )
         }
       </QueryView>
-      {createPage && (
+      {createPage && !!query.data?.length && (
         <FloatingButton icon={Plus} label={t('editor.newTitle')} onPress={createPage} />
       )}
     </Screen>

@@ -1,11 +1,10 @@
-import { type ReactNode, useState } from 'react';
+import type { ReactNode } from 'react';
 
-import { EMPTY_TASK_FORM, toRequestFields } from '@/hooks/tasks/taskForm';
+import { EMPTY_TASK_FORM } from '@/hooks/tasks/taskForm';
 import { splitMessageText } from '@/hooks/tasks/taskInput';
+import { useCreateTask } from '@/hooks/tasks/useCreateTask';
 import { useTaskForm } from '@/hooks/tasks/useTaskForm';
 import { useAppNavigation } from '@/navigation/useAppNavigation';
-import { createTask } from '@/services/tasks.service';
-import { generateId } from '@/utils/generateId';
 
 import { TaskFormView } from './TaskFormView';
 
@@ -21,13 +20,11 @@ export function NewTaskForm({
   sourceText = '',
 }: NewTaskFormProps): ReactNode {
   const navigation = useAppNavigation();
-  // A retry after a lost response repeats the id, and so creates no second task.
-  const [id] = useState(generateId);
+  const { saveTask, isUnconfirmed } = useCreateTask(sourceMessageId);
   const taskForm = useTaskForm({
     initialValues: { ...EMPTY_TASK_FORM, ...splitMessageText(sourceText), projectId },
-    saveTask: (values) =>
-      createTask({ ...toRequestFields(values), id, projectId: values.projectId, sourceMessageId }),
-    onSaved: () => navigation.replace('TaskDetail', { taskId: id }),
+    saveTask,
+    onSaved: ({ id }) => navigation.replace('TaskDetail', { taskId: id }),
   });
-  return <TaskFormView taskForm={taskForm} />;
+  return <TaskFormView isUnconfirmed={isUnconfirmed} taskForm={taskForm} />;
 }

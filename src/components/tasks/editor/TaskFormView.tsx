@@ -26,16 +26,24 @@ import { PlanningFields } from '../fields/PlanningFields';
 import { StatusSheet } from '../fields/StatusSheet';
 import { StatusBadge } from '../StatusBadge';
 import { STATUSES } from '../taskAppearance';
+import { TaskFormNotice } from './TaskFormNotice';
 
 interface TaskFormViewProps {
   taskForm: TaskForm;
   /** The latest version of the edited task. Undefined for a new one. */
   task?: Task;
-  /** Stays above the scrolling fields. */
-  notice?: ReactNode;
+  /** Someone else has saved the task since editing began. */
+  isOutdated?: boolean;
+  /** The new task may already exist, so its project and first status are fixed. */
+  isUnconfirmed?: boolean;
 }
 
-export function TaskFormView({ taskForm, task, notice }: TaskFormViewProps): ReactNode {
+export function TaskFormView({
+  taskForm,
+  task,
+  isOutdated = false,
+  isUnconfirmed = false,
+}: TaskFormViewProps): ReactNode {
   const { t } = useTranslation('tasks');
   const navigation = useAppNavigation();
   const isOnline = useIsOnline();
@@ -49,7 +57,9 @@ export function TaskFormView({ taskForm, task, notice }: TaskFormViewProps): Rea
   const { control } = form;
   const values = useWatch({ control, compute: (formValues: TaskFormValues) => formValues });
   const { errors } = useFormState({ control });
-  const projectName = projects?.find(({ id }) => id === values.projectId)?.name;
+  const project = projects?.find(({ id }) => id === values.projectId);
+  const isArchived = project?.archived ?? false;
+  const canEdit = task?.canEdit ?? !isArchived;
   const canAssign = task?.canAssign ?? user.permissions.canAssignTasks;
   const isSharedWithClient = [task?.creatorId ?? user.id, ...values.assigneeIds].some(
     (id) => membersById[id]?.role === 'client',
@@ -77,11 +87,11 @@ export function TaskFormView({ taskForm, task, notice }: TaskFormViewProps): Rea
       <ScreenHeader
         backIcon="close"
         onBack={navigation.goBack}
-        submit={{ onPress: submitForm, isLoading: isSaving, disabled: !isOnline }}
-        subtitle={task && projectName}
+        submit={{ onPress: submitForm, isLoading: isSaving, disabled: !isOnline || !canEdit }}
+        subtitle={task && project?.name}
         title={t(task ? 'detail.edit' : 'newTask')}
       />
-      {notice}
+      <TaskFormNotice canEdit={canEdit} isArchived={isArchived} isOutdated={isOutdated} />
       <FormScrollView>
         <FormTextField
           autoFocus={values.title === '' && !task}
@@ -104,15 +114,17 @@ export function TaskFormView({ taskForm, task, notice }: TaskFormViewProps): Rea
         <RowGroup>
           {!task && (
             <FormRow
+              disabled={isUnconfirmed}
               error={getFieldMessage(errors.projectId)}
               icon={FolderKanban}
               label={t('fields.project')}
               onPress={() => setOpenSheet('project')}
               placeholder={t('editor.chooseProject')}
-              value={projectName}
+              value={project?.name}
             />
           )}
           <FormRow
+            disabled={isUnconfirmed}
             icon={CircleDashed}
             label={t('fields.status')}
             onPress={() => setOpenSheet('status')}

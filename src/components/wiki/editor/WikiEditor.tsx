@@ -8,6 +8,7 @@ import { ScreenHeader } from '@/components/ui/ScreenHeader';
 import { SegmentedTabs } from '@/components/ui/SegmentedTabs';
 import { useKeyboardHeight } from '@/components/ui/useKeyboardHeight';
 import { useIsOnline } from '@/contexts/ConnectionContext';
+import { useCurrentUser } from '@/contexts/SessionContext';
 import { useWikiForm } from '@/hooks/wiki/useWikiForm';
 import { useWikiSubmit } from '@/hooks/wiki/useWikiSubmit';
 import { useAppNavigation } from '@/navigation/useAppNavigation';
@@ -31,6 +32,7 @@ export function WikiEditor({ page, isDeleted = false }: WikiEditorProps): ReactN
   const styles = useStyles();
   const navigation = useAppNavigation();
   const isOnline = useIsOnline();
+  const { canEditWiki } = useCurrentUser().permissions;
   const bottomInset = Math.max(useKeyboardHeight(), useSafeAreaInsets().bottom);
   const [tab, setTab] = useState<'write' | 'preview'>('write');
   const [isConflictOpen, setIsConflictOpen] = useState(false);
@@ -42,6 +44,8 @@ export function WikiEditor({ page, isDeleted = false }: WikiEditorProps): ReactN
     pageId: isDeleted ? undefined : page?.id,
     onConflict: () => setIsConflictOpen(true),
   });
+
+  const isUnchanged = !!page && !isDeleted && !editor.hasChanges;
 
   // In an effect, so that the editor closes only once `LeaveGuard` is inactive.
   const closeEditor = useEffectEvent((pageId: string) => {
@@ -65,6 +69,9 @@ export function WikiEditor({ page, isDeleted = false }: WikiEditorProps): ReactN
   }
 
   function renderNotice(): ReactNode {
+    if (!canEditWiki) {
+      return <Notice kind="warning" message={t('editor.readOnly')} style={styles.notice} />;
+    }
     if (isDeleted) {
       return <Notice kind="warning" message={t('editor.deleted')} style={styles.notice} />;
     }
@@ -94,7 +101,7 @@ export function WikiEditor({ page, isDeleted = false }: WikiEditorProps): ReactN
         submit={{
           onPress: () => savePage(editor.baseRevisionNumber),
           isLoading: isSaving,
-          disabled: !isOnline || (!!page && !isDeleted && !editor.hasChanges),
+          disabled: !isOnline || !canEditWiki || isUnchanged,
         }}
         subtitle={page?.isSharedWithClient ? t('sharedWithClient') : undefined}
         title={t(page ? 'editor.editTitle' : 'editor.newTitle')}

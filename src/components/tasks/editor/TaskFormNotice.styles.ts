@@ -1,5 +1,5 @@
 import { createThemedStyles } from '@/design/createThemedStyles';
 
 export const useStyles = createThemedStyles(({ spacing }) => ({
-  notice: { paddingHorizontal: spacing.lg, paddingVertical: spacing.xs },
+  notice: { marginHorizontal: spacing.lg, marginVertical: spacing.xs },
 }));
