@@ -113,6 +113,5 @@ test('a member deletes their account', async ({ team, signIn }) => {
 
   await pressButton(phone, 'Delete my account');
 
-  await expect(phone.getByRole('button', { name: 'Sign in' })).toBeVisible();
-  await expect(phone.getByText('You were signed out')).toBeHidden();
+  await expect(phone.getByText('Your account was deleted.')).toBeVisible();
 });

@@ -30,5 +30,8 @@ export function SignInNotice({ error, onRetry }: SignInNoticeProps): ReactNode {
   if (error) {
     return <Notice kind="error" message={getErrorMessage(error)} />;
   }
+  if (endReason === 'accountDeleted') {
+    return <Notice kind="success" message={t('signIn.accountDeleted')} />;
+  }
   return endReason === 'expired' && <Notice message={t('common:errors.unauthorized')} />;
 }

@@ -1,5 +1,6 @@
 import { AppRefreshControl } from '@/components/ui/AppRefreshControl';
 import { FirstInvitationCard } from '@/components/team/FirstInvitationCard';
+import { ListCell } from '@/components/ui/ListCell';
 import type { Project } from '@/services/projects.service';
 import { ProjectCard } from './ProjectCard';
 import type { ReactElement, ReactNode } from 'react';
@@ -46,6 +47,7 @@ export function ProjectList({ projects, onRefresh }: ProjectListProps): ReactNod
 
   return (
     <FlashList
+      CellRendererComponent={ListCell}
       data={[...activeProjects, ...archivedProjects]}
       keyExtractor={(project) => project.id}
       renderItem={({ item }) => renderProject(item)}

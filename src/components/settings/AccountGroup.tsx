@@ -39,15 +39,11 @@ export function AccountGroup(): ReactNode {
         label={t('password.title')}
         onPress={() => navigation.navigate('ChangePassword')}
       />
+      <FormRow icon={LogOut} label={t('signOut.action')} onPress={() => void confirmSignOut()} />
       <FormRow
         icon={UserX}
         label={t('deletion.title')}
         onPress={() => navigation.navigate('DeleteAccount')}
-      />
-      <FormRow
-        icon={LogOut}
-        label={t('signOut.action')}
-        onPress={() => void confirmSignOut()}
         isDestructive
       />
     </RowGroup>

@@ -1,5 +1,7 @@
 import type { ReactNode } from 'react';
+import { View } from 'react-native';
 
+import { RowGroup } from '@/components/ui/RowGroup';
 import { Skeleton, SkeletonBlock } from '@/components/ui/Skeleton';
 import { useTheme } from '@/design/ThemeProvider';
 
@@ -15,7 +17,14 @@ export function TaskSkeleton(): ReactNode {
       <SkeletonBlock height={24} width="60%" />
       <SkeletonBlock width="90%" />
       <SkeletonBlock height={sizes.touchTarget} radius={radius.lg} />
-      <SkeletonBlock height={sizes.row * FIELD_ROW_COUNT} radius={radius.lg} />
+      <RowGroup>
+        {Array.from({ length: FIELD_ROW_COUNT }, (_, index) => (
+          <View key={index} style={styles.row}>
+            <SkeletonBlock width="35%" />
+            <SkeletonBlock width="20%" />
+          </View>
+        ))}
+      </RowGroup>
     </Skeleton>
   );
 }

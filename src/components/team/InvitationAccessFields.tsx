@@ -28,6 +28,7 @@ export function InvitationAccessFields({
   const projectNames = projectOptions
     .filter(({ value }) => projectIds.value.includes(value))
     .map(({ label }) => label);
+  const hasNoProjects = !isInEveryProject(role.value) && projectNames.length === 0;
 
   return (
     <>
@@ -39,7 +40,7 @@ export function InvitationAccessFields({
           onPress={() => setOpenSheet('role')}
         />
       </RowGroup>
-      <RowGroup>
+      <RowGroup footer={hasNoProjects ? t('invite.noProjectsHint') : undefined}>
         {isInEveryProject(role.value) ? (
           <FormRow
             icon={FolderKanban}

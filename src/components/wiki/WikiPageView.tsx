@@ -85,11 +85,13 @@ export function WikiPageView({
         ListHeaderComponent={
           <View style={styles.labels}>
             {page.isSharedWithClient && <SharedBadge />}
-            <TranslationToggle
-              isShowingOriginal={isShowingOriginal}
-              onToggle={() => setIsShowingOriginal(!isShowingOriginal)}
-              status={page.translationStatus}
-            />
+            <View>
+              <TranslationToggle
+                isShowingOriginal={isShowingOriginal}
+                onToggle={() => setIsShowingOriginal(!isShowingOriginal)}
+                status={page.translationStatus}
+              />
+            </View>
           </View>
         }
         blocks={document.blocks}

@@ -30,11 +30,11 @@ export function usePasswordChangeForm(
 }
 
 export function useAccountDeletionForm(): MutationForm<Schema<'AccountDeletion'>> {
-  const { signOut } = useSessionActions();
+  const { closeDeletedAccount } = useSessionActions();
   return useMutationForm({
     schema: z.object({ currentPassword: currentPasswordSchema }),
     defaultValues: { currentPassword: '' },
     mutationFn: deleteAccount,
-    onSuccess: signOut,
+    onSuccess: closeDeletedAccount,
   });
 }

@@ -5,6 +5,7 @@ import {
   updateChecklistItem,
 } from '@/services/tasks.service';
 import { generateId } from '@/utils/generateId';
+import { playHaptic } from '@/utils/playHaptic';
 
 import { useTaskMutation } from './useTask';
 
@@ -13,7 +14,8 @@ type ItemChanges = Partial<Omit<ChecklistItem, 'id'>>;
 export interface ChecklistActions {
   /** Resolves to whether the item was saved. */
   addItem: (text: string) => Promise<boolean>;
-  updateItem: (itemId: string, changes: ItemChanges) => void;
+  setItemDone: (itemId: string, isDone: boolean) => void;
+  renameItem: (itemId: string, text: string) => void;
   deleteItem: (itemId: string) => void;
 }
 
@@ -39,7 +41,11 @@ export function useChecklist(taskId: string): ChecklistActions {
         () => true,
         () => false,
       ),
-    updateItem: (itemId, changes) => update.mutate({ taskId, itemId, changes }),
+    setItemDone(itemId, isDone) {
+      playHaptic('selection');
+      update.mutate({ taskId, itemId, changes: { isDone } });
+    },
+    renameItem: (itemId, text) => update.mutate({ taskId, itemId, changes: { text } }),
     deleteItem: (itemId) => deletion.mutate({ taskId, itemId }),
   };
 }

@@ -26,7 +26,9 @@ function getDueGroup({ dueDate }: Task, today: string): MyTasksGroup {
 /** Only sections that hold a task. */
 export function useMyTasks(today: string): SectionsQuery<MyTasksSection> {
   const user = useCurrentUser();
-  const assignedList = useTaskList({ assigneeId: user.id, isOpen: true, sort: 'dueDate' });
+  // A client cannot assign a task, and sees only their own, so all of those are listed.
+  const assigneeId = user.role === 'client' ? undefined : user.id;
+  const ownList = useTaskList({ assigneeId, isOpen: true, sort: 'dueDate' });
   const reviewList = useTaskList({
     status: 'review',
     canClose: true,
@@ -36,23 +38,23 @@ export function useMyTasks(today: string): SectionsQuery<MyTasksSection> {
 
   const reviewTasks = reviewList.tasks ?? [];
   const reviewIds = new Set(reviewTasks.map(({ id }) => id));
-  const assignedTasks = assignedList.tasks ?? [];
+  const ownTasks = ownList.tasks ?? [];
   // The list is sorted by due date, so its next page continues the group of its last task.
-  const lastTask = assignedTasks.at(-1);
+  const lastTask = ownTasks.at(-1);
   const incompleteGroup = lastTask ? getDueGroup(lastTask, today) : 'upcoming';
 
   const sections: MyTasksSection[] = [
     ...DUE_GROUPS.map((group) => ({
       group,
-      tasks: assignedTasks.filter(
+      tasks: ownTasks.filter(
         (task) => getDueGroup(task, today) === group && !reviewIds.has(task.id),
       ),
-      nextPage: group === incompleteGroup ? assignedList.nextPage : undefined,
+      nextPage: group === incompleteGroup ? ownList.nextPage : undefined,
     })),
     { group: 'review', tasks: reviewTasks, nextPage: reviewList.nextPage },
   ];
   return combineLists(
-    [assignedList, reviewList],
+    [ownList, reviewList],
     sections.filter(({ tasks, nextPage }) => tasks.length > 0 || nextPage),
   );
 }

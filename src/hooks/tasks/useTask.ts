@@ -4,7 +4,6 @@ import {
   useQueryClient,
   type UseQueryResult,
 } from '@tanstack/react-query';
-import * as Haptics from 'expo-haptics';
 
 import { isNotFoundError } from '@/api/apiError';
 import { useOptimisticMutation } from '@/hooks/common/useOptimisticMutation';
@@ -17,7 +16,7 @@ import {
   type TaskStatus,
   updateTask,
 } from '@/services/tasks.service';
-import { logFailure } from '@/utils/logFailure';
+import { playHaptic } from '@/utils/playHaptic';
 
 import { patchTask, removeListedTasks, storeTask, taskKeys } from './taskCache';
 
@@ -84,7 +83,7 @@ export function useStatusChange(): StatusChange {
   );
   return {
     changeStatus(taskId, status) {
-      Haptics.selectionAsync().catch(logFailure('Haptic feedback'));
+      playHaptic('selection');
       mutate({ taskId, status });
     },
     isPending,

@@ -4,7 +4,7 @@ import { renderApp } from '@dev/testing/renderApp';
 import { screen } from '@testing-library/react-native';
 
 describe('Delete account', () => {
-  it('returns to Sign in after the deletion', async () => {
+  it('confirms the deletion on Sign in', async () => {
     const { user } = await renderApp({ route: { name: 'DeleteAccount' } });
     await user.paste(
       await screen.findByLabelText('Enter your password to confirm'),
@@ -13,7 +13,7 @@ describe('Delete account', () => {
 
     await user.press(screen.getByRole('button', { name: 'Delete my account' }));
 
-    expect(await screen.findByRole('button', { name: 'Sign in' })).toBeOnTheScreen();
+    expect(await screen.findByText('Your account was deleted.')).toBeOnTheScreen();
   });
 
   it('tells the only owner to name another one', async () => {

@@ -34,6 +34,14 @@ describe('MyTasksScreen', () => {
     expect(await screen.findByRole('button', { name: 'No date, 1 task' })).toBeOnTheScreen();
   });
 
+  it('lists an unassigned task that a client created', async () => {
+    const server = new FakeServer({ role: 'client' });
+
+    await renderMyTasks({ assigneeIds: [], creatorId: server.accounts.user.id }, server);
+
+    expect(await screen.findByText('Fix login')).toBeOnTheScreen();
+  });
+
   it('leaves out a finished task', async () => {
     await renderMyTasks({ status: 'done' });
 

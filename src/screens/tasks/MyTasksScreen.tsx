@@ -16,6 +16,7 @@ import { LargeTitleHeader } from '@/components/ui/LargeTitleHeader';
 import { ListSkeleton } from '@/components/ui/ListSkeleton';
 import { Screen } from '@/components/ui/Screen';
 import { useIsOnline } from '@/contexts/ConnectionContext';
+import { useCurrentUser } from '@/contexts/SessionContext';
 import { useProjects } from '@/hooks/projects/useProjects';
 import { type MyTasksGroup, useMyTasks } from '@/hooks/tasks/useMyTasks';
 import { useToday } from '@/hooks/tasks/useToday';
@@ -33,6 +34,8 @@ export function MyTasksScreen(): ReactNode {
   const { t } = useTranslation(['tasks', 'common']);
   const navigation = useAppNavigation();
   const isOnline = useIsOnline();
+  const user = useCurrentUser();
+  const isClient = user.role === 'client';
   const today = useToday();
   const myTasks = useMyTasks(today);
   const { data: projects = [] } = useProjects();
@@ -44,7 +47,7 @@ export function MyTasksScreen(): ReactNode {
         onPress: () => navigation.navigate('Tabs', { screen: 'ProjectsTab' }),
       }}
       icon={CircleCheck}
-      message={t('myTasks.emptyMessage')}
+      message={t(isClient ? 'board.emptyClientMessage' : 'myTasks.emptyMessage')}
       title={t('myTasks.emptyTitle')}
       tone="green"
     />

@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 
 import { QueryView } from '@/components/common/QueryView';
 import { AppRefreshControl } from '@/components/ui/AppRefreshControl';
+import { ListCell } from '@/components/ui/ListCell';
 import { ListFooterSpinner } from '@/components/ui/ListFooterSpinner';
 import { ListSkeleton } from '@/components/ui/ListSkeleton';
 import { Screen } from '@/components/ui/Screen';
@@ -32,6 +33,7 @@ export function WikiHistoryScreen({ route }: ScreenProps<'WikiHistory'>): ReactN
       <QueryView query={query} skeleton={<ListSkeleton />} unavailable={<PageUnavailableState />}>
         {(revisions) => (
           <FlashList
+            CellRendererComponent={ListCell}
             ListFooterComponent={<ListFooterSpinner isVisible={query.isFetchingNextPage} />}
             data={revisions}
             keyExtractor={(revision) => String(revision.revisionNumber)}

@@ -7,6 +7,7 @@ import { QueryView } from '@/components/common/QueryView';
 import { AppRefreshControl } from '@/components/ui/AppRefreshControl';
 import { FloatingButton } from '@/components/ui/FloatingButton';
 import { LargeTitleHeader } from '@/components/ui/LargeTitleHeader';
+import { ListCell } from '@/components/ui/ListCell';
 import { ListFooterSpinner } from '@/components/ui/ListFooterSpinner';
 import { ListSkeleton } from '@/components/ui/ListSkeleton';
 import { Screen } from '@/components/ui/Screen';
@@ -47,6 +48,7 @@ export function WikiListScreen(): ReactNode {
             <WikiListEmptyState onCreate={createPage} searchText={searchText} />
           ) : (
             <FlashList
+              CellRendererComponent={ListCell}
               ListFooterComponent={<ListFooterSpinner isVisible={query.isFetchingNextPage} />}
               contentContainerStyle={styles.list}
               data={pages}

@@ -24,7 +24,7 @@ export function Checklist({ task }: { task: Task }): ReactNode {
   const { t } = useTranslation('tasks');
   const styles = useStyles();
   const isOnline = useIsOnline();
-  const { addItem, updateItem, deleteItem } = useChecklist(task.id);
+  const { addItem, setItemDone, renameItem, deleteItem } = useChecklist(task.id);
   const [editedItem, setEditedItem] = useState<ChecklistItem | null>(null);
 
   const itemCount = task.checklist.length;
@@ -57,7 +57,7 @@ export function Checklist({ task }: { task: Task }): ReactNode {
             item={item}
             key={item.id}
             onEdit={() => setEditedItem(item)}
-            onToggle={(isDone) => updateItem(item.id, { isDone })}
+            onToggle={(isDone) => setItemDone(item.id, isDone)}
           />
         ))}
         {task.canEdit && <NewItemRow addItem={addItem} isEditable={isOnline} />}
@@ -66,7 +66,7 @@ export function Checklist({ task }: { task: Task }): ReactNode {
         <ChecklistItemSheet
           onClose={() => setEditedItem(null)}
           onDelete={() => deleteItem(editedItem.id)}
-          onSave={(text) => updateItem(editedItem.id, { text })}
+          onSave={(text) => renameItem(editedItem.id, text)}
           text={editedItem.text}
         />
       )}

@@ -74,6 +74,8 @@ export const TaskCard = memo(function TaskCard({
     </View>
   );
 
+  const hasFooter = hasFacts || !!badges;
+
   const label = [
     task.displayTitle,
     projectName,
@@ -92,23 +94,26 @@ export const TaskCard = memo(function TaskCard({
       onPress={() => onPress(task)}
       style={styles.card}
     >
-      <View style={styles.heading}>
-        <AppText
-          color={task.status === 'done' ? 'secondary' : 'primary'}
-          numberOfLines={3}
-          variant="bodyStrong"
-        >
-          {task.displayTitle}
-        </AppText>
-        {!!projectName && (
-          <AppText color="muted" numberOfLines={1} variant="caption">
-            {projectName}
+      <View style={styles.row}>
+        <View style={styles.heading}>
+          <AppText
+            color={task.status === 'done' ? 'secondary' : 'primary'}
+            numberOfLines={3}
+            variant="bodyStrong"
+          >
+            {task.displayTitle}
           </AppText>
-        )}
+          {!!projectName && (
+            <AppText color="muted" numberOfLines={1} variant="caption">
+              {projectName}
+            </AppText>
+          )}
+        </View>
+        {!hasFooter && <AvatarStack people={assignees} />}
       </View>
       {hasFacts && badges}
-      {(hasFacts || !!badges || assignees.length > 0) && (
-        <View style={styles.footer}>
+      {hasFooter && (
+        <View style={styles.row}>
           <View style={styles.facts}>
             {!hasFacts && badges}
             {!!dueText && <CardFact icon={Calendar} isAlert={isLate} text={dueText} />}

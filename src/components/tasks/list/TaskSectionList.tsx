@@ -6,11 +6,13 @@ import { ScrollView, View } from 'react-native';
 import { AppRefreshControl } from '@/components/ui/AppRefreshControl';
 import { AppText } from '@/components/ui/AppText';
 import { Button } from '@/components/ui/Button';
+import { ListCell } from '@/components/ui/ListCell';
 import { useIsOnline } from '@/contexts/ConnectionContext';
 import { toggleSection, useCollapsedSections } from '@/hooks/tasks/useCollapsedSections';
 import { useOpenTask } from '@/hooks/tasks/useOpenTask';
 import { useStatusChange } from '@/hooks/tasks/useTask';
 import type { Task } from '@/services/tasks.service';
+import { playHaptic } from '@/utils/playHaptic';
 
 import { StatusSheet } from '../fields/StatusSheet';
 import { TaskCard } from './TaskCard';
@@ -46,6 +48,7 @@ export function TaskSectionList({
   const handleLongPress = useCallback(
     (task: Task) => {
       if (isOnline && task.allowedStatuses.length > 0) {
+        playHaptic('medium');
         setPressedTask(task);
       } else {
         openTask(task);
@@ -109,6 +112,7 @@ export function TaskSectionList({
   return (
     <>
       <FlashList
+        CellRendererComponent={ListCell}
         contentContainerStyle={styles.content}
         data={buildListRows(sections, collapsedKeys)}
         getItemType={(row) => row.kind}

@@ -1,12 +1,11 @@
 import { type ReactNode, useEffect, useEffectEvent, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Keyboard, View } from 'react-native';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { KeyboardInsetView } from '@/components/ui/KeyboardInsetView';
 import { Notice } from '@/components/ui/Notice';
 import { ScreenHeader } from '@/components/ui/ScreenHeader';
 import { SegmentedTabs } from '@/components/ui/SegmentedTabs';
-import { useKeyboardHeight } from '@/components/ui/useKeyboardHeight';
 import { useIsOnline } from '@/contexts/ConnectionContext';
 import { useCurrentUser } from '@/contexts/SessionContext';
 import { useWikiForm } from '@/hooks/wiki/useWikiForm';
@@ -33,7 +32,6 @@ export function WikiEditor({ page, isDeleted = false }: WikiEditorProps): ReactN
   const navigation = useAppNavigation();
   const isOnline = useIsOnline();
   const { canEditWiki } = useCurrentUser().permissions;
-  const bottomInset = Math.max(useKeyboardHeight(), useSafeAreaInsets().bottom);
   const [tab, setTab] = useState<'write' | 'preview'>('write');
   const [isConflictOpen, setIsConflictOpen] = useState(false);
   const [insertedTasks, setInsertedTasks] = useState<RelatedTask[]>([]);
@@ -94,7 +92,7 @@ export function WikiEditor({ page, isDeleted = false }: WikiEditorProps): ReactN
   }
 
   return (
-    <View style={[styles.fill, { paddingBottom: bottomInset }]}>
+    <KeyboardInsetView>
       <ScreenHeader
         backIcon="close"
         onBack={navigation.goBack}
@@ -145,6 +143,6 @@ export function WikiEditor({ page, isDeleted = false }: WikiEditorProps): ReactN
         onDiscard={editor.deleteDraft}
         onKeepDraft={editor.flushDraft}
       />
-    </View>
+    </KeyboardInsetView>
   );
 }

@@ -13,6 +13,7 @@ import { View } from 'react-native';
 import type { ASTNode } from 'react-native-markdown-display';
 
 import { EmptyState } from '@/components/ui/EmptyState';
+import { ListCell } from '@/components/ui/ListCell';
 import type { RelatedTask } from '@/services/wiki.service';
 import { logFailure } from '@/utils/logFailure';
 import type { DocumentHeading } from '@/utils/wiki/markdownDocument';
@@ -114,6 +115,7 @@ export function MarkdownView({
       value={{ relatedTasks, isTranslated, highlightedNodeKey: highlightedHeading?.nodeKey }}
     >
       <FlashList
+        CellRendererComponent={ListCell}
         {...listProps}
         data={[...blocks, FOOTER_ITEM]}
         getItemType={(item) => (item === FOOTER_ITEM ? item : item.type)}
