@@ -2,6 +2,7 @@ from typing import Annotated
 from uuid import UUID
 from zoneinfo import available_timezones
 
+from email_validator import SPECIAL_USE_DOMAIN_NAMES
 from pydantic import AfterValidator, EmailStr, StringConstraints
 from pydantic_core import PydanticCustomError
 
@@ -12,6 +13,10 @@ MAX_DISPLAY_NAME_LENGTH = 80
 MIN_PASSWORD_LENGTH = 10
 MAX_PASSWORD_LENGTH = 256
 TIME_ZONE_NAMES = available_timezones()
+
+# `EmailStr` refuses these by default, but intranets and staging servers use them.
+SPECIAL_USE_DOMAIN_NAMES.remove("local")
+SPECIAL_USE_DOMAIN_NAMES.remove("test")
 
 
 def check_time_zone(name: str) -> str:

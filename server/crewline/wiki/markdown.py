@@ -53,6 +53,8 @@ def iterate_text_parts(tokens: Iterable[Token], task_placeholder: str) -> Iterat
         elif get_linked_task_id(token):
             is_in_task_link = True
             yield task_placeholder
+        elif token.type == "image" and TASK_URL_PATTERN.match(str(token.attrs["src"])):
+            yield task_placeholder
         elif token.type in ("softbreak", "hardbreak"):
             yield " "
         else:

@@ -14,11 +14,13 @@ TASK_URL = r"crewline://tasks/(?P<task_id>[0-9a-f]{8}(?:-[0-9a-f]{4}){3}-[0-9a-f
 LABEL_CHARACTER = r"(?:\\.|[^\[\]\\])"
 # A label may hold one level of brackets. The bounds keep the search linear on any input.
 LABEL = rf"(?:{LABEL_CHARACTER}|\[{LABEL_CHARACTER}{{0,1000}}+\]){{0,1000}}+"
-LINK_TITLE = r"""(?:\s+(?:"[^"\n]*"|'[^'\n]*'))?"""
+LINK_TITLE = r"""(?:[ \t]+(?:"[^"\n]*"|'[^'\n]*'))?"""
 
 TASK_URL_PATTERN = re.compile(TASK_URL, re.IGNORECASE)
+# The parentheses hold no line end, after which a block quote marker could hide the link.
 TASK_LINK_PATTERN = re.compile(
-    rf"(?<!\\)\[{LABEL}\]\(\s*<?{TASK_URL}[^\s()<>]*>?{LINK_TITLE}\s*\)", re.IGNORECASE | re.DOTALL
+    rf"(?<!\\)\[{LABEL}\]\([ \t]*<?{TASK_URL}[^\s()<>]*>?{LINK_TITLE}[ \t]*\)",
+    re.IGNORECASE | re.DOTALL,
 )
 BARE_TASK_URL_PATTERN = re.compile(rf"<?{TASK_URL}>?", re.IGNORECASE)
 

@@ -7,7 +7,7 @@ from crewline.mail.jobs import send_link_emails
 from crewline.mail.service import claim_due_link
 from crewline.models.link import Invitation
 from dev.loopback import find_free_port
-from tests.workspaces.steps import INVITEE_EMAIL, invite, move_to_past
+from tests.workspaces.steps import INVITEE_EMAIL, create_invitation, move_to_past
 
 
 def get_email_status(team):
@@ -18,14 +18,14 @@ def get_email_status(team):
 def delayed_invitation(team, smtp_server, override_settings, run_jobs):
     """An invitation whose first attempt met an SMTP outage that is now over."""
     override_settings(smtp_port=find_free_port())
-    invitation = invite(team.owner)
+    invitation = create_invitation(team.owner)
     run_jobs()
     override_settings(smtp_port=smtp_server.port)
     return invitation
 
 
 def test_invitee_receives_the_link(team, smtp_server, run_jobs):
-    invitation = invite(team.owner)
+    invitation = create_invitation(team.owner)
 
     run_jobs()
 
@@ -34,7 +34,7 @@ def test_invitee_receives_the_link(team, smtp_server, run_jobs):
 
 
 def test_email_is_in_the_language_of_the_invitation(team, smtp_server, run_jobs):
-    invite(team.owner, language="de")
+    create_invitation(team.owner, language="de")
 
     run_jobs()
 
@@ -43,7 +43,7 @@ def test_email_is_in_the_language_of_the_invitation(team, smtp_server, run_jobs)
 
 def test_workspace_name_adds_no_header_or_markup(team, smtp_server, run_jobs):
     team.owner.patch("/workspaces/current", json={"name": "<b>Studio\nBcc: eve@example.com"})
-    invite(team.owner)
+    create_invitation(team.owner)
 
     run_jobs()
 
@@ -53,7 +53,7 @@ def test_workspace_name_adds_no_header_or_markup(team, smtp_server, run_jobs):
 
 
 def test_owner_sees_that_the_email_was_sent(team, smtp_server, run_jobs):
-    invite(team.owner)
+    create_invitation(team.owner)
     socket = team.owner.connect_socket()
 
     run_jobs()
@@ -62,11 +62,11 @@ def test_owner_sees_that_the_email_was_sent(team, smtp_server, run_jobs):
 
 
 def test_server_without_smtp_still_creates_the_link(team):
-    assert invite(team.owner)["emailStatus"] == "unavailable"
+    assert create_invitation(team.owner)["emailStatus"] == "unavailable"
 
 
 def test_resending_sends_a_second_email(team, smtp_server, run_jobs):
-    invitation = invite(team.owner)
+    invitation = create_invitation(team.owner)
     run_jobs()
 
     team.owner.post(f"/invitations/{invitation['id']}/resend")
@@ -76,7 +76,7 @@ def test_resending_sends_a_second_email(team, smtp_server, run_jobs):
 
 
 def test_revoked_invitation_is_not_sent(team, smtp_server, run_jobs):
-    team.owner.delete(f"/invitations/{invite(team.owner)['id']}")
+    team.owner.delete(f"/invitations/{create_invitation(team.owner)['id']}")
 
     run_jobs()
 
@@ -84,7 +84,7 @@ def test_revoked_invitation_is_not_sent(team, smtp_server, run_jobs):
 
 
 def test_concurrent_scans_send_one_email_without_the_queued_job(team, smtp_server):
-    invite(team.owner)
+    create_invitation(team.owner)
 
     with ThreadPoolExecutor(4) as executor:
         list(executor.map(lambda _: send_link_emails.run(), range(4)))
@@ -107,7 +107,7 @@ def test_email_arrives_after_an_smtp_outage(smtp_server, delayed_invitation):
 
 
 def test_email_claimed_by_a_dead_worker_is_sent_later(team, smtp_server):
-    invite(team.owner)
+    create_invitation(team.owner)
     with begin_transaction() as session:
         claim_due_link(session, Invitation)
     move_to_past(Invitation.email_due_at)

@@ -43,7 +43,7 @@ def clock():
 
 
 @pytest.fixture
-def deliver(run_jobs):
+def run_deliveries(run_jobs):
     """Run the queued jobs, then the periodic job that picks up pending deliveries."""
 
     def run():

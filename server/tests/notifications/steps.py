@@ -31,7 +31,7 @@ def update_task(user, task, **changes):
     user.patch(f"/tasks/{task['id']}", json=changes).raise_for_status()
 
 
-def mention(team, user, text="please check", conversation_id=None):
+def send_mention(team, user, text="please check", conversation_id=None):
     conversation_id = conversation_id or team.project_chat_id
     return team.send_message(team.manager, conversation_id, f"<@{user.id}> {text}")
 

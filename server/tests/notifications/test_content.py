@@ -6,7 +6,7 @@ from fastapi import FastAPI
 from crewline.notifications import jobs
 from dev.loopback import serve_in_thread
 from dev.stand_ins.translation import FakeTranslationEngine
-from tests.notifications.steps import list_pushes, mention, update_task
+from tests.notifications.steps import list_pushes, send_mention, update_task
 
 
 @pytest.fixture
@@ -29,37 +29,37 @@ def set_language(user, language):
     user.patch("/me", json={"readLanguage": language}).raise_for_status()
 
 
-def test_mention_names_the_author_and_the_task(team, deliver):
-    mention(team, team.executor, conversation_id=team.create_task()["conversationId"])
-    deliver()
+def test_mention_names_the_author_and_the_task(team, run_deliveries):
+    send_mention(team, team.executor, conversation_id=team.create_task()["conversationId"])
+    run_deliveries()
 
     expected_text = ("Mark Mayer mentioned you in “Fix login”", "@Lena Lang please check")
     assert get_latest_text(team.executor) == expected_text
 
 
-def test_chat_message_has_the_chat_as_its_title(team, deliver):
+def test_chat_message_has_the_chat_as_its_title(team, run_deliveries):
     team.send_message(team.manager, team.project_chat_id, "Lunch?")
-    deliver()
+    run_deliveries()
 
     assert get_latest_text(team.executor) == ("Website", "Mark Mayer: Lunch?")
 
 
-def test_direct_message_has_the_author_as_its_title(team, deliver):
+def test_direct_message_has_the_author_as_its_title(team, run_deliveries):
     direct = {"kind": "direct", "memberIds": [team.executor.id]}
     direct_id = team.manager.post("/conversations", json=direct).json()["id"]
 
     team.send_message(team.manager, direct_id, "Lunch?")
-    deliver()
+    run_deliveries()
 
     assert get_latest_text(team.executor) == ("Mark Mayer", "Lunch?")
 
 
-def test_message_without_text_counts_its_files(team, deliver):
+def test_message_without_text_counts_its_files(team, run_deliveries):
     files = {"file": ("notes.txt", b"Notes", "text/plain")}
     attachment = team.manager.post("/attachments", files=files).raise_for_status().json()
 
     team.send_message(team.manager, team.project_chat_id, "", attachmentIds=[attachment["id"]])
-    deliver()
+    run_deliveries()
 
     assert get_latest_text(team.executor) == ("Website", "Mark Mayer: Sent a file")
 
@@ -74,22 +74,22 @@ def test_message_without_text_counts_its_files(team, deliver):
         ("fr", "Mark Mayer changed the status to “In progress”"),
     ],
 )
-def test_text_is_in_the_recipient_language(team, deliver, language, expected_body):
+def test_text_is_in_the_recipient_language(team, run_deliveries, language, expected_body):
     set_language(team.executor, language)
 
     update_task(team.manager, team.create_task(team.executor), status="in_progress")
-    deliver()
+    run_deliveries()
 
     assert get_latest_text(team.executor) == ("Fix login", expected_body)
 
 
-def test_message_text_is_translated(team, engine, clock, deliver):
+def test_message_text_is_translated(team, engine, clock, run_deliveries):
     set_language(team.executor, "de")
 
     team.send_message(team.manager, team.project_chat_id, "Lunch?")
-    deliver()
+    run_deliveries()
     clock.shift(timedelta(seconds=1))
-    deliver()
+    run_deliveries()
 
     assert get_latest_text(team.executor) == ("Website", "Mark Mayer: Mittagessen?")
 
@@ -117,28 +117,28 @@ def test_pending_translation_delays_no_other_recipient(team, engine):
     assert len(list_pushes(team.owner)) == 1
 
 
-def test_assignment_opens_the_task(team, deliver):
+def test_assignment_opens_the_task(team, run_deliveries):
     task = team.create_task(assigneeIds=[team.executor.id])
-    deliver()
+    run_deliveries()
 
     assert list_pushes(team.executor)[0]["url"] == f"crewline://tasks/{task['id']}"
 
 
-def test_comment_opens_the_thread_at_the_message(team, deliver):
+def test_comment_opens_the_thread_at_the_message(team, run_deliveries):
     task = team.create_task(team.executor)
 
     message = team.send_message(team.manager, task["conversationId"])
-    deliver()
+    run_deliveries()
 
     expected_url = f"crewline://tasks/{task['id']}?tab=thread&messageId={message['id']}"
     assert list_pushes(team.executor)[0]["url"] == expected_url
 
 
-def test_reply_opens_its_reply_thread(team, deliver):
+def test_reply_opens_its_reply_thread(team, run_deliveries):
     parent = team.send_message(team.executor, team.project_chat_id)
 
     reply = team.send_message(team.manager, team.project_chat_id, parentId=parent["id"])
-    deliver()
+    run_deliveries()
 
     thread_url = f"crewline://conversations/{team.project_chat_id}/replies/{parent['id']}"
     assert list_pushes(team.executor)[0]["url"] == f"{thread_url}?messageId={reply['id']}"

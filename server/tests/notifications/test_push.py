@@ -7,7 +7,7 @@ from crewline.accounts.service import sign_out
 from crewline.core.database import begin_transaction
 from crewline.core.tokens import decode_session_token
 from crewline.models.notification import DeviceToken
-from tests.notifications.steps import list_pushes, mention, update_task
+from tests.notifications.steps import list_pushes, send_mention, update_task
 from tests.support.locks import wait_for_blocked_transaction
 from tests.support.team_fixtures import PASSWORD
 
@@ -22,17 +22,17 @@ def list_device_owner_ids():
 def test_socket_event_equals_the_listed_notification(team, run_jobs):
     socket = team.executor.connect_socket()
 
-    mention(team, team.executor)
+    send_mention(team, team.executor)
     run_jobs()
 
     [push] = list_pushes(team.executor)
     assert socket.get_payloads("notification.created") == [push]
 
 
-def test_pages_list_the_newest_first(team, deliver):
+def test_pages_list_the_newest_first(team, run_deliveries):
     for text in ["1", "2", "3"]:
         team.send_message(team.manager, team.project_chat_id, text)
-    deliver()
+    run_deliveries()
 
     first_page = team.executor.get("/notifications", params={"limit": 2}).json()
     rest = team.executor.get_items("/notifications", cursor=first_page["nextCursor"])
@@ -40,21 +40,21 @@ def test_pages_list_the_newest_first(team, deliver):
     assert [push["body"][-1] for push in first_page["items"] + rest] == ["3", "2", "1"]
 
 
-def test_sent_after_excludes_earlier_notifications(team, deliver):
-    mention(team, team.executor, "first")
-    deliver()
+def test_sent_after_excludes_earlier_notifications(team, run_deliveries):
+    send_mention(team, team.executor, "first")
+    run_deliveries()
     [first] = list_pushes(team.executor)
-    mention(team, team.executor, "second")
-    deliver()
+    send_mention(team, team.executor, "second")
+    run_deliveries()
 
     pushes = team.executor.get_items("/notifications", sentAfter=first["sentAt"])
 
     assert [push["body"] for push in pushes] == ["@Lena Lang second"]
 
 
-def test_since_sign_in_excludes_earlier_notifications(team, api, deliver):
-    mention(team, team.executor)
-    deliver()
+def test_since_sign_in_excludes_earlier_notifications(team, api, run_deliveries):
+    send_mention(team, team.executor)
+    run_deliveries()
     credentials = {"email": team.executor.email, "password": PASSWORD}
     team.executor.token = api.post("/auth/login", json=credentials).json()["token"]
 
@@ -66,9 +66,9 @@ def test_invalid_sent_after_is_refused(team, value):
     assert team.executor.get("/notifications", params={"sentAfter": value}).status_code == 422
 
 
-def test_notification_of_a_read_message_is_marked(team, deliver):
-    mention(team, team.executor)
-    deliver()
+def test_notification_of_a_read_message_is_marked(team, run_deliveries):
+    send_mention(team, team.executor)
+    run_deliveries()
 
     path = f"/conversations/{team.project_chat_id}/read-state"
     team.executor.put(path, json={"sequenceNumber": 1})
@@ -76,18 +76,18 @@ def test_notification_of_a_read_message_is_marked(team, deliver):
     assert list_pushes(team.executor)[0]["isRead"] is True
 
 
-def test_deleted_message_leaves_the_list(team, deliver):
-    message = mention(team, team.executor)
-    deliver()
+def test_deleted_message_leaves_the_list(team, run_deliveries):
+    message = send_mention(team, team.executor)
+    run_deliveries()
 
     team.manager.delete(f"/messages/{message['id']}").raise_for_status()
 
     assert list_pushes(team.executor) == []
 
 
-def test_task_that_a_client_lost_leaves_the_list(team, deliver):
+def test_task_that_a_client_lost_leaves_the_list(team, run_deliveries):
     task = team.create_task(assigneeIds=[team.client.id])
-    deliver()
+    run_deliveries()
 
     update_task(team.manager, task, assigneeIds=[])
 

@@ -2,7 +2,7 @@ from uuid import uuid4
 
 import pytest
 
-from tests.notifications.steps import list_pushes, mention, update_prefs, update_task
+from tests.notifications.steps import list_pushes, send_mention, update_prefs, update_task
 
 
 def list_topics(user):
@@ -14,72 +14,72 @@ def mute_conversation(user, conversation_id):
     user.patch(path, json={"isMuted": True}).raise_for_status()
 
 
-def test_author_is_not_notified_of_their_own_mention(team, deliver):
-    mention(team, team.manager)
-    deliver()
+def test_author_is_not_notified_of_their_own_mention(team, run_deliveries):
+    send_mention(team, team.manager)
+    run_deliveries()
 
     assert list_topics(team.manager) == []
 
 
-def test_author_is_not_notified_of_their_own_task_changes(team, deliver):
+def test_author_is_not_notified_of_their_own_task_changes(team, run_deliveries):
     task = team.create_task(assigneeIds=[team.manager.id])
     update_task(team.manager, task, status="in_progress")
-    deliver()
+    run_deliveries()
 
     assert list_topics(team.manager) == []
 
 
-def test_mention_outranks_a_new_message(team, deliver):
-    mention(team, team.executor)
-    deliver()
+def test_mention_outranks_a_new_message(team, run_deliveries):
+    send_mention(team, team.executor)
+    run_deliveries()
 
     assert (list_topics(team.executor), list_topics(team.owner)) == (["mention"], ["message"])
 
 
-def test_mention_arrives_as_a_new_message_when_only_that_topic_is_enabled(team, deliver):
+def test_mention_arrives_as_a_new_message_when_only_that_topic_is_enabled(team, run_deliveries):
     update_prefs(team.executor, topics={"mention": False})
 
-    mention(team, team.executor)
-    deliver()
+    send_mention(team, team.executor)
+    run_deliveries()
 
     assert list_topics(team.executor) == ["message"]
 
 
-def test_muted_conversation_delivers_only_mentions(team, deliver):
+def test_muted_conversation_delivers_only_mentions(team, run_deliveries):
     mute_conversation(team.executor, team.project_chat_id)
 
     team.send_message(team.manager, team.project_chat_id)
-    mention(team, team.executor)
-    deliver()
+    send_mention(team, team.executor)
+    run_deliveries()
 
     assert list_topics(team.executor) == ["mention"]
 
 
-def test_muted_thread_delivers_no_status_change(team, deliver):
+def test_muted_thread_delivers_no_status_change(team, run_deliveries):
     task = team.create_task(team.executor)
     mute_conversation(team.executor, task["conversationId"])
 
     update_task(team.manager, task, status="in_progress")
-    deliver()
+    run_deliveries()
 
     assert list_topics(team.executor) == []
 
 
-def test_status_change_reaches_only_followers(team, deliver):
+def test_status_change_reaches_only_followers(team, run_deliveries):
     task = team.create_task()
     team.executor.put(f"/tasks/{task['id']}/follow").raise_for_status()
 
     update_task(team.manager, task, status="in_progress")
-    deliver()
+    run_deliveries()
 
     assert (list_topics(team.executor), list_topics(team.other_executor)) == (["status"], [])
 
 
-def test_only_an_added_assignee_is_notified(team, deliver):
+def test_only_an_added_assignee_is_notified(team, run_deliveries):
     task = team.create_task(assigneeIds=[team.executor.id])
 
     update_task(team.manager, task, assigneeIds=[team.executor.id, team.other_executor.id])
-    deliver()
+    run_deliveries()
 
     assert list_topics(team.executor) == list_topics(team.other_executor) == ["assignment"]
 
@@ -88,56 +88,58 @@ def test_only_an_added_assignee_is_notified(team, deliver):
     ("member_name", "expected_topics"),
     [("owner", ["assignment"]), ("manager", ["assignment"]), ("executor", []), ("client", [])],
 )
-def test_client_task_notifies_owners_and_managers(team, deliver, member_name, expected_topics):
+def test_client_task_notifies_owners_and_managers(
+    team, run_deliveries, member_name, expected_topics
+):
     team.create_task(team.client)
-    deliver()
+    run_deliveries()
 
     assert list_topics(getattr(team, member_name)) == expected_topics
 
 
 @pytest.mark.parametrize("member_name", ["client", "outsider"])
-def test_project_chat_notifies_nobody_outside_it(team, deliver, member_name):
+def test_project_chat_notifies_nobody_outside_it(team, run_deliveries, member_name):
     member = getattr(team, member_name)
 
     team.send_message(team.manager, team.project_chat_id, f"@{member.display_name} hello")
-    deliver()
+    run_deliveries()
 
     assert list_topics(member) == []
 
 
-def test_repeated_send_notifies_once(team, deliver):
+def test_repeated_send_notifies_once(team, run_deliveries):
     message_id = str(uuid4())
 
     team.send_message(team.manager, team.project_chat_id, id=message_id)
     team.send_message(team.manager, team.project_chat_id, id=message_id)
-    deliver()
+    run_deliveries()
 
     assert list_topics(team.executor) == ["message"]
 
 
-def test_edit_notifies_only_newly_mentioned_people(team, deliver):
-    message = mention(team, team.executor)
-    deliver()
+def test_edit_notifies_only_newly_mentioned_people(team, run_deliveries):
+    message = send_mention(team, team.executor)
+    run_deliveries()
 
     text = f"<@{team.executor.id}> <@{team.owner.id}> please check"
     team.manager.patch(f"/messages/{message['id']}", json={"text": text}).raise_for_status()
-    deliver()
+    run_deliveries()
 
     assert list_topics(team.executor) == ["mention"]
     assert list_topics(team.owner) == ["mention", "message"]
 
 
-def test_only_the_picked_one_of_two_namesakes_is_mentioned(team, deliver):
+def test_only_the_picked_one_of_two_namesakes_is_mentioned(team, run_deliveries):
     first, second = team.add_member("manager", "Sam Lee"), team.add_member("manager", "Sam Lee")
 
-    mention(team, second, conversation_id=team.create_task()["conversationId"])
-    deliver()
+    send_mention(team, second, conversation_id=team.create_task()["conversationId"])
+    run_deliveries()
 
     assert (list_topics(first), list_topics(second)) == ([], ["mention"])
 
 
 def test_message_adds_its_deliveries_in_one_statement(team, record_queries):
     with record_queries() as statements:
-        mention(team, team.executor)
+        send_mention(team, team.executor)
 
     assert len([text for text in statements if "notification_" in text]) == 1

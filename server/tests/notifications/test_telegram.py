@@ -7,7 +7,7 @@ from crewline.notifications.telegram import bot
 from crewline.notifications.telegram.client import TelegramError, get_updates
 from dev.loopback import find_free_port
 from dev.stand_ins.telegram import UserMessage, build_error
-from tests.notifications.steps import create_link_code, mention, write_to_bot
+from tests.notifications.steps import create_link_code, send_mention, write_to_bot
 
 CHAT_ID = 7_000_000_001
 OTHER_CHAT_ID = 7_000_000_002
@@ -70,13 +70,13 @@ def test_expired_code_links_nothing(team, telegram, clock):
     assert get_last_reply(telegram).startswith(INVALID_CODE_REPLY)
 
 
-def test_reused_code_does_not_move_the_link(team, telegram, deliver):
+def test_reused_code_does_not_move_the_link(team, telegram, run_deliveries):
     code = create_link_code(team.executor)
     write_to_bot(telegram, CHAT_ID, code)
 
     write_to_bot(telegram, OTHER_CHAT_ID, code)
-    mention(team, team.executor)
-    deliver()
+    send_mention(team, team.executor)
+    run_deliveries()
 
     [reply] = telegram.list_messages(OTHER_CHAT_ID)
     assert reply.text.startswith(INVALID_CODE_REPLY)
@@ -133,53 +133,53 @@ def test_stop_command_disconnects(lena, telegram):
     assert not is_connected(lena.user)
 
 
-def test_disconnected_user_gets_no_message(team, lena, deliver):
+def test_disconnected_user_gets_no_message(team, lena, run_deliveries):
     lena.user.delete("/telegram").raise_for_status()
 
-    mention(team, lena)
-    deliver()
+    send_mention(team, lena)
+    run_deliveries()
 
     assert lena.list_telegram_texts() == []
 
 
-def test_title_with_markup_characters_is_sent_as_plain_text(team, lena, telegram, deliver):
+def test_title_with_markup_characters_is_sent_as_plain_text(team, lena, telegram, run_deliveries):
     team.create_task(title="logo_final <v2> *neu", assigneeIds=[lena.id])
-    deliver()
+    run_deliveries()
 
     [message] = telegram.sent_messages
     assert message.text.startswith("logo_final <v2> *neu\n")
     assert "parse_mode" not in message.model_extra
 
 
-def test_longest_message_fits_the_text_limit(team, lena, deliver):
+def test_longest_message_fits_the_text_limit(team, lena, run_deliveries):
     task = team.create_task(title="🎉" * 200)
 
-    mention(team, lena, "🎉" * 9900, task["conversationId"])
-    deliver()
+    send_mention(team, lena, "🎉" * 9900, task["conversationId"])
+    run_deliveries()
 
     assert len(lena.list_telegram_texts()) == 1
 
 
-def test_rate_limited_message_waits_for_retry_after(team, lena, telegram, clock, deliver):
+def test_rate_limited_message_waits_for_retry_after(team, lena, telegram, clock, run_deliveries):
     telegram.error = build_error(HTTPStatus.TOO_MANY_REQUESTS, retry_after=600)
-    mention(team, lena)
-    deliver()
+    send_mention(team, lena)
+    run_deliveries()
     telegram.error = None
 
     clock.shift(timedelta(seconds=500))
-    deliver()
+    run_deliveries()
     count_before = len(lena.list_telegram_texts())
     clock.shift(timedelta(seconds=100))
-    deliver()
+    run_deliveries()
 
     assert (count_before, len(lena.list_telegram_texts())) == (0, 1)
 
 
-def test_user_who_blocked_the_bot_is_disconnected(team, lena, telegram, deliver):
+def test_user_who_blocked_the_bot_is_disconnected(team, lena, telegram, run_deliveries):
     telegram.error = build_error(HTTPStatus.FORBIDDEN)
 
-    mention(team, lena)
-    deliver()
+    send_mention(team, lena)
+    run_deliveries()
 
     assert not is_connected(lena.user)
 

@@ -8,7 +8,7 @@ from tests.notifications.steps import (
     NO_DELIVERIES,
     ONE_PER_CHANNEL,
     enable_topic,
-    mention,
+    send_mention,
     update_prefs,
     update_task,
 )
@@ -19,7 +19,7 @@ def cause_mention(team):
     group_id = team.manager.post("/conversations", json=group).raise_for_status().json()["id"]
     # Muted, so that no new-message notification takes the place of a disabled mention.
     team.executor.patch(f"/conversations/{group_id}/settings", json={"isMuted": True})
-    mention(team, team.executor, conversation_id=group_id)
+    send_mention(team, team.executor, conversation_id=group_id)
 
 
 def cause_assignment(team):
@@ -49,11 +49,11 @@ EVENTS = {
 
 
 @pytest.fixture
-def deliver_event(team, clock, deliver):
+def deliver_event(team, clock, run_deliveries):
     def cause_and_deliver(topic):
         EVENTS[topic](team)
         clock.shift(timedelta(minutes=6))
-        deliver()
+        run_deliveries()
 
     return cause_and_deliver
 

@@ -5,7 +5,7 @@ from tests.search.searches import create_page, get_highlights, search
 
 
 @pytest.fixture
-def translate(engine, reader, run_jobs):
+def translate_response(engine, reader, run_jobs):
     """Read `path` as the German reader, and run the translations that this starts."""
 
     def read_and_run_jobs(path):
@@ -16,16 +16,16 @@ def translate(engine, reader, run_jobs):
 
 
 @pytest.fixture
-def translated_message(chat, translate):
+def translated_message(chat, translate_response):
     message = chat.send("Good morning")
-    translate("/conversations")
+    translate_response("/conversations")
     return message
 
 
 @pytest.fixture
-def translated_task(team, reader, translate):
+def translated_task(team, reader, translate_response):
     task = team.create_task(assigneeIds=[reader.id])
-    translate("/conversations")
+    translate_response("/conversations")
     return task
 
 
@@ -84,10 +84,10 @@ def test_task_is_found_by_its_translated_title(reader):
 
 
 @pytest.fixture
-def page_with_task_link(team, translate):
+def page_with_task_link(team, translate_response):
     link = f"[merger](crewline://tasks/{team.create_task()['id']})"
     page = create_page(team.manager, "Handbook", f"See {link}")
-    translate(f"/wiki/{page['id']}")
+    translate_response(f"/wiki/{page['id']}")
 
 
 @pytest.mark.parametrize(("query", "expected_snippets"), [("siehe", ["Siehe …"]), ("merger", [])])

@@ -51,8 +51,11 @@ def test_no_form_of_link_reveals_a_hidden_task(team, task, template):
     assert task["id"] not in response_text
 
 
-def test_reference_link_to_a_task_is_refused(team, task):
-    body = f"[Confidential][1]\n\n[1]: crewline://tasks/{task['id']}"
+@pytest.mark.parametrize(
+    "template", ["[Confidential][1]\n\n[1]: {url}", "> [Confidential](\n> {url})"]
+)
+def test_link_whose_label_cannot_be_masked_is_refused(team, task, template):
+    body = template.format(url=f"crewline://tasks/{task['id']}")
 
     response = team.manager.post("/wiki", json={"title": "Notes", "body": body})
 
@@ -96,3 +99,9 @@ def test_editor_keeps_the_link_to_a_deleted_task(team, task):
     team.manager.delete(f"/tasks/{task['id']}").raise_for_status()
 
     assert get_page(team.manager, page)["body"] == format_task_link(task)
+
+
+def test_search_does_not_match_the_label_of_a_task_link_written_as_an_image(team, task):
+    create_page(team, f"![Confidential](crewline://tasks/{task['id']})")
+
+    assert team.outsider.get_items("/search", q="confidential") == []

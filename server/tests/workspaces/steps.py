@@ -25,11 +25,11 @@ def request_invitation(owner, **fields):
     return owner.post("/invitations", json={"email": INVITEE_EMAIL, "role": "executor", **fields})
 
 
-def invite(owner, **fields):
+def create_invitation(owner, **fields):
     return request_invitation(owner, **fields).raise_for_status().json()
 
 
-def accept(api, invitation, **fields):
+def accept_invitation(api, invitation, **fields):
     form = {"displayName": "Nora Novak", "password": PASSWORD, "language": "en", **fields}
     return api.post(invitation["acceptUrl"], data=form)
 
@@ -41,8 +41,8 @@ def start_api_session(team, email):
 
 
 def join_team(team, **invitation_fields):
-    invitation = invite(team.owner, **invitation_fields)
-    accept(team.api, invitation).raise_for_status()
+    invitation = create_invitation(team.owner, **invitation_fields)
+    accept_invitation(team.api, invitation).raise_for_status()
     return start_api_session(team, invitation["email"])
 
 

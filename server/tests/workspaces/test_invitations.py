@@ -5,9 +5,9 @@ import pytest
 from crewline.models.link import Invitation
 from tests.workspaces.steps import (
     INVITEE_EMAIL,
-    accept,
+    accept_invitation,
+    create_invitation,
     get_error,
-    invite,
     move_to_past,
     request_invitation,
     set_role,
@@ -15,13 +15,13 @@ from tests.workspaces.steps import (
 
 
 def test_invitation_is_listed_as_pending(team):
-    invitation = invite(team.owner, projectIds=[team.project_id])
+    invitation = create_invitation(team.owner, projectIds=[team.project_id])
 
     assert team.owner.get_items("/invitations") == [invitation]
 
 
 def test_invitation_is_valid_for_seven_days(team):
-    invitation = invite(team.owner)
+    invitation = create_invitation(team.owner)
 
     expiry, creation = (
         datetime.fromisoformat(invitation[key]) for key in ("expiresAt", "createdAt")
@@ -40,7 +40,7 @@ def test_invitation_is_valid_for_seven_days(team):
     ],
 )
 def test_only_an_owner_manages_invitations(team, person, method, path):
-    invitation = invite(team.owner)
+    invitation = create_invitation(team.owner)
     body = {"email": "other@example.com", "role": "owner"}
 
     response = getattr(team, person).request(method, path.format_map(invitation), json=body)
@@ -49,7 +49,7 @@ def test_only_an_owner_manages_invitations(team, person, method, path):
 
 
 def test_invitation_of_another_workspace_is_not_found(team, other_team):
-    invitation = invite(team.owner)
+    invitation = create_invitation(team.owner)
 
     assert other_team.owner.delete(f"/invitations/{invitation['id']}").status_code == 404
 
@@ -57,14 +57,14 @@ def test_invitation_of_another_workspace_is_not_found(team, other_team):
 def test_only_owners_receive_invitation_events(team):
     owner_socket, manager_socket = team.owner.connect_socket(), team.manager.connect_socket()
 
-    invitation = invite(team.owner)
+    invitation = create_invitation(team.owner)
 
     assert owner_socket.get_events() == [("invitation.updated", invitation)]
     assert manager_socket.get_events() == []
 
 
 def test_duplicate_invitation_is_refused_in_any_letter_case(team):
-    invite(team.owner)
+    create_invitation(team.owner)
 
     response = request_invitation(team.owner, email=INVITEE_EMAIL.upper())
 
@@ -72,10 +72,10 @@ def test_duplicate_invitation_is_refused_in_any_letter_case(team):
 
 
 def test_new_invitation_replaces_an_expired_one(team):
-    invite(team.owner)
+    create_invitation(team.owner)
     move_to_past(Invitation.expires_at)
 
-    invitation = invite(team.owner)
+    invitation = create_invitation(team.owner)
 
     assert team.owner.get_items("/invitations") == [invitation]
 
@@ -95,6 +95,11 @@ def test_malformed_address_is_a_field_error(team, email):
     assert list(request_invitation(team.owner, email=email).json()["fields"]) == ["email"]
 
 
+@pytest.mark.parametrize("email", ["nora@studio.local", "nora@studio.test"])
+def test_address_of_a_private_network_is_accepted(team, email):
+    assert request_invitation(team.owner, email=email).status_code == 201
+
+
 def test_project_of_another_workspace_is_refused(team, other_team):
     response = request_invitation(team.owner, projectIds=[other_team.project_id])
 
@@ -110,23 +115,23 @@ def test_archived_project_is_refused(team):
 
 
 def test_resending_renews_an_expired_link(api, team):
-    invitation = invite(team.owner)
+    invitation = create_invitation(team.owner)
     move_to_past(Invitation.expires_at)
 
     team.owner.post(f"/invitations/{invitation['id']}/resend")
 
-    assert accept(api, invitation).status_code == 200
+    assert accept_invitation(api, invitation).status_code == 200
 
 
 def test_revoked_invitation_cannot_be_resent(team):
-    invitation = invite(team.owner)
+    invitation = create_invitation(team.owner)
     team.owner.delete(f"/invitations/{invitation['id']}")
 
     assert team.owner.post(f"/invitations/{invitation['id']}/resend").status_code == 404
 
 
 def test_resending_is_rate_limited(team):
-    path = f"/invitations/{invite(team.owner)['id']}/resend"
+    path = f"/invitations/{create_invitation(team.owner)['id']}/resend"
 
     statuses = [team.owner.post(path).status_code for _ in range(10)]
 
@@ -135,17 +140,17 @@ def test_resending_is_rate_limited(team):
 
 def test_removing_an_owner_revokes_their_invitations(api, team):
     second_owner = team.add_member("owner", "Otto Olsen")
-    invitation = invite(second_owner)
+    invitation = create_invitation(second_owner)
 
     team.owner.delete(f"/members/{second_owner.id}")
 
-    assert "was revoked" in accept(api, invitation).text
+    assert "was revoked" in accept_invitation(api, invitation).text
 
 
 def test_demoting_an_owner_revokes_their_invitations(api, team):
     second_owner = team.add_member("owner", "Otto Olsen")
-    invitation = invite(second_owner, role="owner")
+    invitation = create_invitation(second_owner, role="owner")
 
     set_role(team.owner, second_owner, "manager")
 
-    assert "was revoked" in accept(api, invitation).text
+    assert "was revoked" in accept_invitation(api, invitation).text
