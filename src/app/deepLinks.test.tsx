@@ -1,7 +1,8 @@
 import { getCurrentRoute, renderApp } from '@dev/testing/renderApp';
 import { submitCredentials } from '@dev/testing/submitCredentials';
-import { waitFor } from '@testing-library/react-native';
+import { act, screen, waitFor } from '@testing-library/react-native';
 
+import { openDeepLink } from '@/navigation/deepLinks';
 import { navigationRef } from '@/navigation/navigationRef';
 
 function getStackRouteNames(): string[] | undefined {
@@ -28,6 +29,15 @@ describe('deep links', () => {
     await renderApp({ initialUrl: 'crewline://tasks/t1' });
 
     expect(getStackRouteNames()).toEqual(['Tabs', 'TaskDetail']);
+  });
+
+  it('closes a sheet of the screen that it covers', async () => {
+    const { user } = await renderApp({ route: { name: 'Tabs', params: { screen: 'Profile' } } });
+    await user.press(await screen.findByRole('button', { name: /^Theme/ }));
+
+    await act(async () => openDeepLink('crewline://tasks/t1'));
+
+    expect(screen.queryByRole('radio', { name: 'Dark' })).not.toBeOnTheScreen();
   });
 
   it('continues after sign-in', async () => {

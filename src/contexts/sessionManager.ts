@@ -105,8 +105,8 @@ export class SessionManager {
 
   updateUser = (user: CurrentUser): void => {
     const { session } = this.store.getState();
-    // A response can arrive after its account has signed out.
-    if (session?.user.id === user.id) {
+    // A response can arrive after its account has signed out, or has created its workspace.
+    if (session?.user.id === user.id && (user.workspace || !session.user.workspace)) {
       const updatedSession = { ...session, user };
       this.setState({ session: updatedSession });
       writeStoredUser(updatedSession).catch(logFailure('Storing the user'));

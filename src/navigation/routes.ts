@@ -26,7 +26,13 @@ export type RootStackParams = {
   Tabs: NavigatorScreenParams<TabParams> | undefined;
   TaskDetail: { taskId: string; tab?: 'details' | 'thread'; messageId?: string };
   TaskEditor:
-    | { taskId?: string; projectId?: string; sourceMessageId?: string; sourceText?: string }
+    | {
+        taskId?: string;
+        projectId?: string;
+        assigneeId?: string;
+        sourceMessageId?: string;
+        sourceText?: string;
+      }
     | undefined;
   Conversation: { conversationId: string; messageId?: string };
   ReplyThread: { conversationId: string; parentId: string; messageId?: string };

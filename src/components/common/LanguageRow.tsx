@@ -33,7 +33,7 @@ export function LanguageRow({
   const options = Object.entries(NATIVE_LANGUAGE_NAMES).map(([code, nativeName]) => ({
     value: code,
     label: LEFT_TO_RIGHT_MARK + nativeName,
-    description: getLanguageName(code),
+    description: getLanguageName(code) === nativeName ? undefined : getLanguageName(code),
   }));
 
   return (

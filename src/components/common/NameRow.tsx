@@ -1,17 +1,19 @@
-import { Button } from '@/components/ui/Button';
-import { FormErrorNotice } from './FormErrorNotice';
-import { FormRow } from '@/components/ui/FormRow';
-import { FormTextField } from './FormTextField';
+import type { LucideIcon } from 'lucide-react-native';
 import { type ReactNode, useState } from 'react';
-import { Sheet } from '@/components/ui/Sheet';
+import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+import { z, type ZodType } from 'zod';
+
+import { Button } from '@/components/ui/Button';
+import { FormRow } from '@/components/ui/FormRow';
+import { Sheet } from '@/components/ui/Sheet';
 import { useIsOnline } from '@/contexts/ConnectionContext';
 import { useMutationForm } from '@/hooks/common/useMutationForm';
-import { useStyles } from './NameRow.styles';
-import { useTranslation } from 'react-i18next';
-import type { LucideIcon } from 'lucide-react-native';
-import { z, type ZodType } from 'zod';
 import { nameSchema } from '@/utils/accountSchemas';
+
+import { FormErrorNotice } from './FormErrorNotice';
+import { FormTextField } from './FormTextField';
+import { useStyles } from './NameRow.styles';
 
 interface NameRowProps {
   label: string;

@@ -19,4 +19,6 @@ export const useStyles = createThemedStyles(({ spacing }) => ({
     paddingTop: spacing.xs,
   },
   button: { minWidth: 120, maxWidth: '100%' },
+  // Two buttons have the same width once they wrap.
+  pairedButton: { flexGrow: 1 },
 }));

@@ -27,6 +27,7 @@ export function EmptyState({
   secondaryAction,
 }: EmptyStateProps): ReactNode {
   const styles = useStyles();
+  const buttonStyle = [styles.button, action && secondaryAction && styles.pairedButton];
 
   return (
     <View style={styles.container}>
@@ -43,9 +44,9 @@ export function EmptyState({
       </View>
       {(action ?? secondaryAction) && (
         <View style={styles.actions}>
-          {action && <Button {...action} style={styles.button} />}
+          {action && <Button {...action} style={buttonStyle} />}
           {secondaryAction && (
-            <Button {...secondaryAction} style={styles.button} variant="secondary" />
+            <Button {...secondaryAction} style={buttonStyle} variant="secondary" />
           )}
         </View>
       )}

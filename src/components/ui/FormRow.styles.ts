@@ -17,6 +17,7 @@ export const useStyles = createThemedStyles(({ spacing, sizes }) => ({
     alignItems: 'center',
     justifyContent: 'space-between',
     columnGap: spacing.md,
+    rowGap: spacing.xxs,
   },
   label: { flexShrink: 1 },
   value: {

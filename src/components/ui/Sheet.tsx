@@ -1,4 +1,5 @@
-import { type ReactNode, useId, useLayoutEffect } from 'react';
+import { NavigationContext } from '@react-navigation/native';
+import { type ReactNode, useContext, useEffect, useId, useLayoutEffect } from 'react';
 import { Keyboard } from 'react-native';
 
 import type { SheetContentProps } from './SheetContent';
@@ -15,7 +16,8 @@ export interface SheetProps extends SheetContentProps {
  * provider, such as the screen's navigation, are not available to it.
  */
 export function Sheet(props: SheetProps): ReactNode {
-  const { isOpen } = props;
+  const { isOpen, onClose } = props;
+  const navigation = useContext(NavigationContext);
   const ownerId = useId();
   const { showSheet, hideSheet } = useSheetStack();
 
@@ -33,6 +35,12 @@ export function Sheet(props: SheetProps): ReactNode {
       showSheet(ownerId, props);
     }
   }, [props, ownerId, showSheet]);
+
+  // A notification or a link can open another screen, which the sheet must not cover.
+  useEffect(
+    () => (isOpen ? navigation?.addListener('blur', () => onClose()) : undefined),
+    [isOpen, navigation, onClose],
+  );
 
   return null;
 }
