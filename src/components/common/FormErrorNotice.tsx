@@ -1,5 +1,6 @@
-import { Notice } from '@/components/ui/Notice';
 import type { ReactNode } from 'react';
+
+import { Notice } from '@/components/ui/Notice';
 import { useErrorMessages } from '@/hooks/common/useErrorMessages';
 
 /** Shows a failed submission whose cause belongs to no field. */

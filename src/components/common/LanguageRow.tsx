@@ -1,9 +1,10 @@
+import Languages from 'lucide-react-native/icons/languages';
+import { type ReactNode, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
 import { FormRow } from '@/components/ui/FormRow';
 import { OptionSheet } from '@/components/ui/OptionSheet';
-import { type ReactNode, useState } from 'react';
 import { useLanguageName } from '@/hooks/common/useLanguageName';
-import { useTranslation } from 'react-i18next';
-import Languages from 'lucide-react-native/icons/languages';
 import { NATIVE_LANGUAGE_NAMES } from '@/utils/languages';
 
 // Keeps the Arabic and Hebrew names aligned with the others.

@@ -1,6 +1,8 @@
-import { AppText } from '@/components/ui/AppText';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
+
+import { AppText } from '@/components/ui/AppText';
+
 import { useStyles } from './ScreenIntro.styles';
 
 interface ScreenIntroProps {
