@@ -99,6 +99,7 @@ export class FakeMessagesApi {
       ...fields,
     };
     this.messages.push(message);
+    conversation.lastMessage = message;
     if (authorId !== this.server.accounts.user.id && !message.activity) {
       conversation.unreadCount += 1;
     }

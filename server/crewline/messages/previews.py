@@ -7,6 +7,7 @@ from typing import Any
 from sqlalchemy import Row
 from sqlalchemy.orm import Bundle, Session
 
+from crewline.attachments.queries import get_attachments
 from crewline.authorization.actor import Actor
 from crewline.messages.schemas import MessagePreview
 from crewline.models.message import Message
@@ -22,6 +23,7 @@ PREVIEW_BUNDLE: Bundle[Any] = Bundle(
     Message.id,
     Message.sequence_number,
     Message.author_id,
+    Message.parent_id,
     Message.original_text,
     Message.original_language,
     Message.mentions,
@@ -73,15 +75,20 @@ class PreviewBuilder:
         self, session: Session, messages: Sequence[MessageRow], viewers: Collection[Actor]
     ) -> None:
         self.display_texts = DisplayTexts(session, messages, viewers)
+        self.attachments = get_attachments(
+            session, [attachment_id for row in messages for attachment_id in row.attachment_ids]
+        )
 
     def build(self, message: MessageRow, viewer: Actor) -> MessagePreview:
         return MessagePreview(
             id=message.id,
             sequence_number=message.sequence_number,
             author_id=message.author_id,
+            parent_id=message.parent_id,
             display_text=truncate_text(self.display_texts.get_text(message, viewer).text),
             mentions=message.mentions,
             attachment_ids=message.attachment_ids,
+            attachments=[self.attachments[key] for key in message.attachment_ids],
             activity=message.activity,
             created_at=message.created_at,
             updated_at=message.updated_at,

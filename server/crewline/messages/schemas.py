@@ -52,9 +52,11 @@ class MessagePreview(Schema):
     id: UUID
     sequence_number: int
     author_id: UUID
+    parent_id: UUID | None
     display_text: str
     mentions: list[UUID]
     attachment_ids: list[UUID]
+    attachments: list[AttachmentRead]
     activity: Activity | None
     created_at: datetime
     updated_at: datetime
@@ -63,12 +65,10 @@ class MessagePreview(Schema):
 
 class MessageRead(MessagePreview):
     conversation_id: UUID
-    parent_id: UUID | None
     original_text: str
     original_language: str
     stored_text: str
     translation_status: TranslationStatus
-    attachments: list[AttachmentRead]
     reactions: list[ReactionRead]
     reply_count: int
     reply_author_ids: list[UUID]

@@ -1,5 +1,6 @@
 import pytest
 
+from tests.attachments.uploads import upload_document
 from tests.conversations.chats import (
     create_direct_chat,
     create_group,
@@ -108,6 +109,26 @@ def test_preview_is_the_last_message(team):
     [item] = team.executor.get_items("/conversations")
 
     assert item["lastMessage"]["displayText"] == "Second"
+
+
+def test_preview_holds_the_files_of_the_last_message(team):
+    attachment_id = upload_document(team.manager)
+    path = f"/conversations/{team.project_chat_id}/messages"
+    team.manager.post(path, json={"text": "", "attachmentIds": [attachment_id]})
+
+    [item] = team.executor.get_items("/conversations")
+
+    assert [file["id"] for file in item["lastMessage"]["attachments"]] == [attachment_id]
+
+
+def test_preview_of_a_reply_names_its_parent(team):
+    parent = team.send_message(team.manager, team.project_chat_id, "Ready?")
+    path = f"/conversations/{team.project_chat_id}/messages"
+    team.owner.post(path, json={"text": "Yes", "parentId": parent["id"]})
+
+    [item] = team.executor.get_items("/conversations")
+
+    assert item["lastMessage"]["parentId"] == parent["id"]
 
 
 def test_preview_of_a_deleted_message_has_no_text(team):

@@ -7,6 +7,8 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { Button } from '@/components/ui/Button';
 import { IconButton } from '@/components/ui/IconButton';
+import { Notice } from '@/components/ui/Notice';
+import { useIsOnline } from '@/contexts/ConnectionContext';
 import { useOpenFile } from '@/hooks/attachments/useOpenFile';
 import { useSavePhoto } from '@/hooks/attachments/useSavePhoto';
 import type { Attachment } from '@/services/attachments.service';
@@ -18,16 +20,19 @@ export function GalleryFooter({ image }: { image: Attachment }): ReactNode {
   const { t } = useTranslation('attachments');
   const styles = useStyles();
   const insets = useSafeAreaInsets();
+  const isOnline = useIsOnline();
   const { savePhoto, isSaving, isDenied } = useSavePhoto(image);
   const { openFile, isOpening } = useOpenFile(image);
 
   return (
     <View style={[styles.footer, { paddingBottom: insets.bottom }]}>
       <View style={styles.content}>
+        {!isOnline && <Notice kind="warning" message={t('viewer.offline')} />}
         {isDenied && <PermissionNotice permission="photoSaving" />}
         <View style={styles.actions}>
           <Button
             color="primary"
+            disabled={!isOnline}
             icon={Download}
             isLoading={isSaving}
             label={t('viewer.save')}
@@ -37,6 +42,7 @@ export function GalleryFooter({ image }: { image: Attachment }): ReactNode {
             variant="secondary"
           />
           <IconButton
+            disabled={!isOnline}
             icon={Share}
             iconSize="md"
             isLoading={isOpening}

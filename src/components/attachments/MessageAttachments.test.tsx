@@ -13,7 +13,7 @@ async function renderAttachments(fileNames: string[]) {
     server,
   });
   const pressButton = (name: string) => app.user.press(screen.getByRole('button', { name }));
-  return { ...app.deviceAdapters, attachments, pressButton };
+  return { ...app.deviceAdapters, attachments, pressButton, setDeviceOnline: app.setDeviceOnline };
 }
 
 describe('images', () => {
@@ -79,6 +79,16 @@ describe('images', () => {
     await pressButton('Save to Photos');
 
     expect(await screen.findByText(/Couldn’t save the image/)).toBeOnTheScreen();
+  });
+
+  it('says in the viewer that the device is offline', async () => {
+    const { pressButton, setDeviceOnline } = await renderAttachments(['a.jpg']);
+    await pressButton('Open image a.jpg');
+
+    await setDeviceOnline(false);
+
+    expect(screen.getByText(/Only images that you opened before/)).toBeOnTheScreen();
+    expect(screen.getByRole('button', { name: 'Save to Photos' })).toBeDisabled();
   });
 
   it('shares the open image', async () => {

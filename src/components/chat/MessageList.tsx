@@ -10,6 +10,7 @@ import type { TimelineRow } from '@/utils/chat/timelineRows';
 import { JumpToLatestButton } from './JumpToLatestButton';
 import { MessageRow } from './message/MessageRow';
 import { useStyles } from './MessageList.styles';
+import { NewReplyButton } from './NewReplyButton';
 import { PageLoader } from './PageLoader';
 import type { MessageSheet } from './sheets/MessageSheets';
 
@@ -126,6 +127,13 @@ export function MessageList({
         testID="message-list"
         viewabilityConfig={VIEWABILITY_CONFIG}
       />
+      {!parent && visibleIds.length > 0 && (
+        <NewReplyButton
+          conversation={conversation}
+          lastReadSequenceNumber={unreadRange.lastReadSequenceNumber}
+          visibleMessageIds={visibleIds}
+        />
+      )}
       {(isScrolledUp || query.hasPreviousPage) && (
         <JumpToLatestButton
           onPress={onJumpToLatest}

@@ -9,6 +9,7 @@ import { TextSpan } from '@/components/ui/AppText';
 import { Icon } from '@/components/ui/Icon';
 import { formatUnreadCount, UnreadBadge } from '@/components/ui/UnreadBadge';
 import { useCurrentUser } from '@/contexts/SessionContext';
+import { useFailedMessage } from '@/hooks/chat/outbox';
 import { useDraftText } from '@/hooks/chat/useDraft';
 import { useMessagePreviewText } from '@/hooks/chat/useMessagePreviewText';
 import { useOpenConversation } from '@/hooks/inbox/useOpenConversation';
@@ -23,22 +24,30 @@ interface Preview {
   text: string;
 }
 
+function buildUnsentPreview(label: string, text: string): Preview {
+  return {
+    content: (
+      <>
+        <TextSpan color="danger">{label}</TextSpan> {text}
+      </>
+    ),
+    text: `${label} ${text}`,
+  };
+}
+
 function usePreview({ id, kind, lastMessage, projectName, unreadCount }: Conversation): Preview {
   const { t } = useTranslation('inbox');
   const user = useCurrentUser();
   const draftText = useDraftText(id);
+  const failedMessage = useFailedMessage(id);
   const getPreviewText = useMessagePreviewText();
 
-  // An unread message matters more than the user's own unsent text.
+  if (failedMessage) {
+    return buildUnsentPreview(t('row.notSent'), getPreviewText(failedMessage, false));
+  }
+  // An unread message matters more than a draft.
   if (draftText && unreadCount === 0) {
-    return {
-      content: (
-        <>
-          <TextSpan color="danger">{t('row.draft')}</TextSpan> {draftText}
-        </>
-      ),
-      text: `${t('row.draft')} ${draftText}`,
-    };
+    return buildUnsentPreview(t('row.draft'), draftText);
   }
   if (lastMessage) {
     const isAuthorShown = kind !== 'direct' || lastMessage.authorId === user.id;

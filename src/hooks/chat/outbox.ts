@@ -76,6 +76,16 @@ export function useOutboxEntry(messageId: string): OutboxEntry | undefined {
   return useOutboxStore(({ entries }) => entries.find(({ message }) => message.id === messageId));
 }
 
+/** The oldest message of a conversation that awaits Retry or Discard. */
+export function useFailedMessage(conversationId: string): Message | undefined {
+  return useOutboxStore(
+    ({ entries }) =>
+      entries.find(
+        ({ message, failureReason }) => failureReason && message.conversationId === conversationId,
+      )?.message,
+  );
+}
+
 export function isUnsent(message: Message): boolean {
   return message.sequenceNumber === UNSENT_SEQUENCE_NUMBER;
 }

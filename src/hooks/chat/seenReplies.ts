@@ -23,11 +23,16 @@ export function markRepliesSeen(parentId: string, sequenceNumber: number): void 
   }));
 }
 
+/** The sequence number of the last reply to `parentId` that the user has seen, or 0. */
+export function useLastSeenReply(parentId: string | null | undefined): number {
+  return useSeenThreadStore(
+    ({ threads }) => threads.find((thread) => thread.parentId === parentId)?.sequenceNumber ?? 0,
+  );
+}
+
 export function useHasNewReplies(parent: Message, lastReadSequenceNumber: number): boolean {
   const userId = useCurrentUser().id;
-  const seenSequenceNumber = useSeenThreadStore(
-    ({ threads }) => threads.find(({ parentId }) => parentId === parent.id)?.sequenceNumber ?? 0,
-  );
+  const seenSequenceNumber = useLastSeenReply(parent.id);
   return (
     parent.replyAuthorIds[0] !== userId &&
     (parent.lastReplySequenceNumber ?? 0) > Math.max(lastReadSequenceNumber, seenSequenceNumber)

@@ -14,7 +14,7 @@ interface PreviewSpan {
   isOwnMention?: boolean;
 }
 
-/** Returns a function that summarizes a message in one line. The user's own start with "You". */
+/** Returns a function that summarizes a message in one line. Its author's name comes first. */
 export function useMessagePreviewSpans(): (
   message: Preview,
   isAuthorShown?: boolean,
@@ -24,12 +24,21 @@ export function useMessagePreviewSpans(): (
   const { getFirstName } = useMemberNames();
   const getActivityText = useActivityText();
 
-  function getContentSpans({ deletedAt, displayText, attachmentIds }: Preview): PreviewSpan[] {
+  function describeFiles(attachments: Preview['attachments']): string {
+    const [firstFile] = attachments;
+    const count = attachments.length;
+    if (attachments.every(({ kind }) => kind === 'image')) {
+      return t('preview.photos', { count });
+    }
+    return firstFile && count === 1 ? firstFile.fileName : t('preview.files', { count });
+  }
+
+  function getContentSpans({ deletedAt, displayText, attachments }: Preview): PreviewSpan[] {
     if (deletedAt) {
       return [{ text: t('message.deleted') }];
     }
     if (!displayText) {
-      return [{ text: t('preview.attachments', { count: attachmentIds.length }) }];
+      return [{ text: describeFiles(attachments) }];
     }
     return parseMessageText(displayText).map((segment) =>
       segment.kind === 'mention'
@@ -44,7 +53,7 @@ export function useMessagePreviewSpans(): (
     }
     const isOwn = message.authorId === userId;
     const authorName = isOwn ? t('you') : getFirstName(message.authorId);
-    const authorSpans = isOwn || isAuthorShown ? [{ text: `${authorName}: ` }] : [];
+    const authorSpans = isAuthorShown ? [{ text: `${authorName}: ` }] : [];
     return [...authorSpans, ...getContentSpans(message)];
   };
 }

@@ -1,6 +1,7 @@
-import type { QueryClient, QueryKey } from '@tanstack/react-query';
+import { hashKey, type InfiniteData, type QueryClient, type QueryKey } from '@tanstack/react-query';
 
 import { isNotFoundError } from '@/api/apiError';
+import type { Page } from '@/api/types';
 import {
   type Conversation,
   fetchConversation,
@@ -41,6 +42,31 @@ export function findListedConversation(
   return INBOX_FILTERS.flatMap((filter) =>
     flattenPages(queryClient.getQueryData<ConversationPages>(conversationKeys.list(filter))),
   ).find(({ id }) => id === conversationId);
+}
+
+/** The loaded rows of the All list that match `filter`, or undefined if there are none. */
+export function filterCachedInbox(
+  queryClient: QueryClient,
+  filter: InboxFilter,
+): InfiniteData<Page<Conversation>, string | null> | undefined {
+  const allPages = queryClient.getQueryData<ConversationPages>(conversationKeys.list('all'));
+  const items = flattenPages(allPages).filter((row) => matchesFilter(row, filter));
+  return items.length > 0
+    ? { pages: [{ items, nextCursor: null }], pageParams: [null] }
+    : undefined;
+}
+
+/**
+ * A conversation opens with the read position of its own query, which misses the messages that
+ * arrive while the app is closed. An open conversation refetches that query itself.
+ */
+export function updateClosedConversations(queryClient: QueryClient, rows: Conversation[]): void {
+  for (const row of rows) {
+    const queryKey = conversationKeys.detail(row.id);
+    if (queryClient.getQueryCache().get(hashKey(queryKey))?.isActive() === false) {
+      queryClient.setQueryData(queryKey, row);
+    }
+  }
 }
 
 /** Returns the cached copy that has seen the most messages. */

@@ -1,4 +1,8 @@
-import { useInfiniteQuery, type UseInfiniteQueryResult } from '@tanstack/react-query';
+import {
+  useInfiniteQuery,
+  type UseInfiniteQueryResult,
+  useQueryClient,
+} from '@tanstack/react-query';
 
 import { useVisibleRefetchInterval } from '@/hooks/common/useVisibleRefetchInterval';
 import {
@@ -8,14 +12,26 @@ import {
 } from '@/services/conversations.service';
 import { cursorPagination, flattenPages } from '@/utils/pages';
 
-import { conversationKeys } from './conversationCache';
+import {
+  conversationKeys,
+  filterCachedInbox,
+  updateClosedConversations,
+} from './conversationCache';
 
 /** Events leave the rows unordered; show them through `sortConversations`. */
 export function useInbox(filter: InboxFilter): UseInfiniteQueryResult<Conversation[]> {
+  const queryClient = useQueryClient();
+
   return useInfiniteQuery({
     ...cursorPagination,
     queryKey: conversationKeys.list(filter),
-    queryFn: ({ pageParam }) => fetchConversations(filter, pageParam),
+    async queryFn({ pageParam }) {
+      const page = await fetchConversations(filter, pageParam);
+      updateClosedConversations(queryClient, page.items);
+      return page;
+    },
+    // A filter then shows its rows at once, and also offline.
+    placeholderData: () => filterCachedInbox(queryClient, filter),
     select: flattenPages,
     refetchInterval: useVisibleRefetchInterval(),
   });

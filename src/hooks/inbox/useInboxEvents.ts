@@ -50,10 +50,14 @@ export function useInboxEvents(): void {
   const queryClient = useQueryClient();
   const user = useCurrentUser();
 
+  function refetchSearchResults(): void {
+    void queryClient.invalidateQueries({ queryKey: SEARCH_QUERY_KEY });
+  }
+
   function dropConversation(conversationId: string): void {
     repeatPendingFetches(queryClient);
     removeConversation(queryClient, conversationId);
-    void queryClient.invalidateQueries({ queryKey: SEARCH_QUERY_KEY });
+    refetchSearchResults();
   }
 
   function refetchConversations(): void {
@@ -71,6 +75,9 @@ export function useInboxEvents(): void {
   useSocketEvent('message.updated', (message) => {
     repeatPendingFetches(queryClient);
     applyChangedMessage(queryClient, message);
+    if (message.deletedAt || message.editedAt) {
+      refetchSearchResults();
+    }
   });
   useSocketEvent('task.updated', ({ conversationId, displayTitle, status }) =>
     patchConversation(queryClient, conversationId, { title: displayTitle, taskStatus: status }),

@@ -6,9 +6,8 @@ import { useIsOnline, useSocketClient } from '@/contexts/ConnectionContext';
 import { useDeviceAdapters } from '@/contexts/DeviceAdaptersContext';
 import type { PushGateway } from '@/device/pushGateway';
 import { useSocketEvent } from '@/hooks/common/useSocketEvent';
-import { conversationKeys } from '@/hooks/inbox/conversationCache';
+import { unreadTotalQuery } from '@/hooks/inbox/useUnreadTotal';
 import { openDeepLink } from '@/navigation/deepLinks';
-import { fetchUnreadConversationIds } from '@/services/conversations.service';
 import { createTopicChannels, registerPushToken, showNotification } from '@/services/push.service';
 import { logFailure } from '@/utils/logFailure';
 
@@ -53,7 +52,7 @@ function useDisplay(pushGateway: PushGateway): void {
   useEffect(() => notificationDisplay.onNotificationTap(openDeepLink), [notificationDisplay]);
 }
 
-/** Takes back the text that the user may no longer read. */
+/** Cancels the notifications of deleted messages and of conversations no longer visible. */
 function useCancellation(): void {
   const { notificationDisplay } = useDeviceAdapters();
   const logCancellationFailure = logFailure('Cancelling notifications');
@@ -78,11 +77,7 @@ function useAppBadge(): void {
   const { notificationDisplay } = useDeviceAdapters();
   // iOS ignores the count until the permission is granted.
   const { permission } = useNotificationPermission();
-  const { data: unreadCount } = useQuery({
-    queryKey: conversationKeys.unreadIds,
-    queryFn: fetchUnreadConversationIds,
-    select: (conversationIds) => conversationIds.length,
-  });
+  const { data: unreadCount } = useQuery(unreadTotalQuery);
 
   useEffect(() => {
     if (unreadCount !== undefined && permission === 'granted') {

@@ -76,6 +76,32 @@ describe('history', () => {
     expect(screen.getByText('Note 101')).toBeOnTheScreen();
   });
 
+  it('opens at the first message that arrived while the app was disconnected', async () => {
+    const chat = new TestChat();
+    const { user, setDeviceOnline } = await chat.open();
+    await user.press(await screen.findByRole('button', { name: 'Back' }));
+    await setDeviceOnline(false);
+    chat.addMessages(2);
+    await setDeviceOnline(true);
+
+    await user.press(await screen.findByRole('button', { name: /^Design crew, 2 unread/ }));
+
+    expect(await screen.findByRole('heading', { name: 'New messages' })).toBeOnTheScreen();
+  });
+
+  it('leads to a new reply whose parent is off screen', async () => {
+    const chat = new TestChat();
+    const parent = chat.addMessage('Question');
+    chat.addMessages(60);
+    chat.markAllRead();
+    chat.addMessage('Late answer', { parentId: parent.id });
+    const { user } = await chat.open();
+
+    await user.press(await screen.findByRole('button', { name: 'New reply from Olena' }));
+
+    expect(await screen.findByText('Late answer')).toBeOnTheScreen();
+  });
+
   it('jumps from an old message to the latest', async () => {
     const chat = new TestChat();
     chat.addMessages(300);

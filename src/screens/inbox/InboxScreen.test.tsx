@@ -61,6 +61,33 @@ describe('Inbox', () => {
     expect(screen.queryByText(hiddenTitle)).not.toBeOnTheScreen();
   });
 
+  it('filters the cached list while offline', async () => {
+    const { user, setDeviceOnline } = await renderInbox({}, { kind: 'task', title: 'Fix login' });
+    await setDeviceOnline(false);
+
+    await user.press(screen.getByRole('radio', { name: 'Tasks' }));
+
+    expect(await findRow('Fix login')).toBeOnTheScreen();
+  });
+
+  it.each([
+    [['a.jpg'], 'Photo'],
+    [['a.jpg', 'b.jpg'], '2 photos'],
+    [['report.pdf'], 'report.pdf'],
+    [['a.jpg', 'report.pdf'], '2 files'],
+  ])('previews a message of %j as "%s"', async (fileNames, expectedText) => {
+    const server = new FakeServer();
+    server.messages.addMessage({
+      conversationId: server.conversations.addConversation().id,
+      originalText: '',
+      attachments: fileNames.map((name) => server.attachments.addAttachment(name)),
+    });
+
+    await renderApp({ server });
+
+    expect(await screen.findByText(`Olena: ${expectedText}`)).toBeOnTheScreen();
+  });
+
   it('opens a task thread on the Thread tab of its task', async () => {
     const { user } = await renderInbox({ kind: 'task', title: 'Fix login', taskId: 'task-id' });
 

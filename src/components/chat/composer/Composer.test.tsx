@@ -105,6 +105,14 @@ describe('a failed message', () => {
     await waitFor(() => expect(getSentTexts(chat)).toEqual(['Important']));
   });
 
+  it('is marked in the Inbox', async () => {
+    const { user } = await sendFailingMessage();
+
+    await user.press(screen.getByRole('button', { name: 'Back' }));
+
+    expect(await screen.findByRole('button', { name: /Not sent: Important/ })).toBeOnTheScreen();
+  });
+
   it('can be discarded', async () => {
     const { user } = await sendFailingMessage();
 
