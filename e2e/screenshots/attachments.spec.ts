@@ -17,6 +17,11 @@ test('image grid and viewer', async ({ demo, signIn, saveScreenshot, t }) => {
   await expect(page.getByTestId('image-viewer-image').locator('img')).toBeVisible();
   await saveScreenshot(page, 'attachments-viewer');
 
+  await page.context().setOffline(true);
+  await expect(page.getByText(t('attachments:viewer.offline'))).toBeVisible();
+  await saveScreenshot(page, 'attachments-viewer-offline');
+  await page.context().setOffline(false);
+
   await page.evaluate(() => (globalThis.crewlineFakes.photoSaver.isPermissionGranted = false));
   await getButton(page, t('attachments:viewer.save')).click();
   await expect(getButton(page, t('attachments:permission.openSettings'))).toBeVisible();

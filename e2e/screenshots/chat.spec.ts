@@ -88,6 +88,25 @@ test('long, deleted and failed messages', async ({ team, signIn, saveScreenshot,
 
   await page.getByRole('textbox').fill('Far too long. '.repeat(720));
   await saveScreenshot(page, 'chat-text-too-long');
+
+  await page.getByRole('button', { name: t('ui:back') }).click();
+  await expect(page.getByText(t('inbox:row.notSent'))).toBeVisible();
+  await saveScreenshot(page, 'inbox-unsent-message');
+});
+
+test('a new reply to an old message', async ({ team, signIn, saveScreenshot, t }) => {
+  const { nadia, tom } = team.accounts;
+  const groupId = await createGroup(team);
+  const parentId = await postMessage(nadia, groupId, 'Who takes the notes?');
+  for (let number = 1; number <= 15; number++) {
+    await postMessage(nadia, groupId, `Agenda item ${number}\nTen minutes`);
+  }
+  await callApi(tom, 'POST', `/conversations/${groupId}/messages`, { text: 'I do', parentId });
+
+  const page = await signIn(nadia, `/conversations/${groupId}`);
+
+  await expect(page.getByText(t('chat:thread.newReply', { name: 'Tom' }))).toBeVisible();
+  await saveScreenshot(page, 'chat-new-reply');
 });
 
 test('states', async ({ team, signIn, saveScreenshot, t }) => {

@@ -13,6 +13,16 @@ afterEach(() => jest.useRealTimers());
 
 describe('formatters', () => {
   it.each([
+    ['de-DE', /^09:02$/],
+    ['en-US', /^9:02\sAM$/],
+  ])('uses the clock of %s when the device reports none', (locale, expectedText) => {
+    const t = i18n.getFixedT('en', 'common');
+    const { formatTime } = createFormatters({ locale, uses24HourClock: null, t });
+
+    expect(formatTime('2027-06-15T09:02')).toMatch(expectedText);
+  });
+
+  it.each([
     ['2027-06-15T00:05', '00:05'],
     ['2027-06-14T23:59', 'Yesterday'],
     ['2027-06-11T12:00', 'Fri'],

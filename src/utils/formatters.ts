@@ -38,10 +38,12 @@ export function createFormatters({ locale, uses24HourClock, t }: FormatterOption
   // Constructing an Intl format is slow in Hermes, so each one is built once.
   const createDateFormat = (options: Intl.DateTimeFormatOptions) =>
     new Intl.DateTimeFormat(locale, options);
+  const is24HourClock =
+    uses24HourClock ?? !createDateFormat({ hour: 'numeric' }).resolvedOptions().hour12;
   const timeFormat = createDateFormat({
-    hour: uses24HourClock ? '2-digit' : 'numeric',
+    hour: is24HourClock ? '2-digit' : 'numeric',
     minute: '2-digit',
-    ...(uses24HourClock !== null && { hourCycle: uses24HourClock ? 'h23' : 'h12' }),
+    hourCycle: is24HourClock ? 'h23' : 'h12',
   });
   const weekdayFormat = createDateFormat({ weekday: 'short' });
   const dayFormat = createDateFormat({ weekday: 'short', day: 'numeric', month: 'long' });

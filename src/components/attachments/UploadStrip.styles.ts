@@ -10,5 +10,6 @@ export const useStyles = createThemedStyles(({ colors, spacing, radius, shadows 
     backgroundColor: colors.background.surface,
   },
   tiles: { paddingStart: spacing.md },
-  error: { paddingHorizontal: spacing.md },
+  error: { flexDirection: 'row', alignItems: 'center', paddingHorizontal: spacing.md },
+  errorMessage: { flex: 1 },
 }));

@@ -2,6 +2,7 @@ import { type ReactNode, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, View } from 'react-native';
 
+import { Button } from '@/components/ui/Button';
 import { FieldError } from '@/components/ui/FieldError';
 import type { AttachmentUploads } from '@/hooks/attachments/useAttachmentUploads';
 import { useErrorMessages } from '@/hooks/common/useErrorMessages';
@@ -9,9 +10,9 @@ import { useErrorMessages } from '@/hooks/common/useErrorMessages';
 import { useStyles } from './UploadStrip.styles';
 import { UploadTile } from './UploadTile';
 
-/** The composer's files, with the cause of the first failure beneath them. */
+/** The composer's files, with the first failure beneath them, since its tile may be off screen. */
 export function UploadStrip({ uploads }: { uploads: AttachmentUploads }): ReactNode {
-  const { t } = useTranslation('attachments');
+  const { t } = useTranslation(['attachments', 'common']);
   const styles = useStyles();
   const { getErrorMessage } = useErrorMessages('attachments');
   const failedUpload = uploads.items.find((upload) => upload.status === 'failed');
@@ -49,12 +50,22 @@ export function UploadStrip({ uploads }: { uploads: AttachmentUploads }): ReactN
       </ScrollView>
       {failedUpload && (
         <View style={styles.error}>
-          <FieldError
-            message={t('fileError', {
-              name: failedUpload.file.name,
-              reason: getErrorMessage(failedUpload.error),
-            })}
-          />
+          <View style={styles.errorMessage}>
+            <FieldError
+              message={t('fileError', {
+                name: failedUpload.file.name,
+                reason: getErrorMessage(failedUpload.error),
+              })}
+            />
+          </View>
+          {failedUpload.canRetry && (
+            <Button
+              label={t('common:actions.retry')}
+              onPress={() => uploads.retryUpload(failedUpload)}
+              size="sm"
+              variant="text"
+            />
+          )}
         </View>
       )}
     </View>

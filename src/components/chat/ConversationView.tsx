@@ -1,17 +1,18 @@
 import { useQueryClient } from '@tanstack/react-query';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
-import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { QueryView } from '@/components/common/QueryView';
 import { ChatPattern } from '@/components/ui/ChatPattern';
+import { KeyboardInsetView } from '@/components/ui/KeyboardInsetView';
+import { UnavailableState } from '@/components/ui/UnavailableState';
 import { messageKeys } from '@/hooks/chat/messageCache';
 import { useMessage } from '@/hooks/chat/useMessage';
 import { useTargetMessage } from '@/hooks/chat/useTargetMessage';
 import { useRoom } from '@/hooks/common/useRoom';
 import { useConversation } from '@/hooks/inbox/useConversation';
 import { useNotificationSuppression } from '@/hooks/notifications/useNotificationSuppression';
+import { useAppNavigation } from '@/navigation/useAppNavigation';
 import type { Message } from '@/services/messages.service';
 
 import { ConversationContent } from './ConversationContent';
@@ -33,7 +34,7 @@ export function ConversationView({
   messageId,
 }: ConversationViewProps): ReactNode {
   const styles = useStyles();
-  const insets = useSafeAreaInsets();
+  const navigation = useAppNavigation();
   const queryClient = useQueryClient();
   const conversationQuery = useConversation(conversationId);
   const parentQuery = useMessage(conversationId, parentId);
@@ -50,9 +51,14 @@ export function ConversationView({
     }
   });
 
+  const placeholders = {
+    skeleton: <TimelineSkeleton />,
+    unavailable: <UnavailableState onBack={navigation.goBack} />,
+  };
+
   function renderContent(parent?: Message) {
     return (
-      <QueryView query={conversationQuery} skeleton={<TimelineSkeleton />}>
+      <QueryView query={conversationQuery} {...placeholders}>
         {(conversation) => (
           <ConversationContent
             conversation={conversation}
@@ -68,23 +74,15 @@ export function ConversationView({
   return (
     <View style={styles.container}>
       <ChatPattern />
-      <KeyboardAvoidingView
-        automaticOffset
-        behavior="padding"
-        // The keyboard covers the bottom inset.
-        keyboardVerticalOffset={-insets.bottom}
-        style={styles.container}
-      >
-        <View style={[styles.container, { paddingBottom: insets.bottom }]}>
-          {parentId ? (
-            <QueryView query={parentQuery} skeleton={<TimelineSkeleton />}>
-              {renderContent}
-            </QueryView>
-          ) : (
-            renderContent()
-          )}
-        </View>
-      </KeyboardAvoidingView>
+      <KeyboardInsetView>
+        {parentId ? (
+          <QueryView query={parentQuery} {...placeholders}>
+            {renderContent}
+          </QueryView>
+        ) : (
+          renderContent()
+        )}
+      </KeyboardInsetView>
     </View>
   );
 }

@@ -2,6 +2,7 @@ import { FlashList, type FlashListRef, type ViewToken } from '@shopify/flash-lis
 import { type ReactNode, type RefObject, useState } from 'react';
 import { type NativeScrollEvent, type NativeSyntheticEvent, View } from 'react-native';
 
+import { ListCell } from '@/components/ui/ListCell';
 import { useReadPosition } from '@/hooks/chat/useReadPosition';
 import type { Timeline, TimelineOptions } from '@/hooks/chat/useTimeline';
 import { useTimelinePaging } from '@/hooks/chat/useTimelinePaging';
@@ -77,6 +78,7 @@ export function MessageList({
   return (
     <View onLayout={keepBottomVisible} style={styles.container}>
       <FlashList
+        CellRendererComponent={ListCell}
         data={rows}
         getItemType={getRowType}
         initialScrollIndex={initialIndex}

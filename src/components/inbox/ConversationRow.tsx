@@ -1,4 +1,3 @@
-import { impactAsync, ImpactFeedbackStyle } from 'expo-haptics';
 import BellOff from 'lucide-react-native/icons/bell-off';
 import Pin from 'lucide-react-native/icons/pin';
 import { memo, type ReactNode } from 'react';
@@ -14,7 +13,7 @@ import { useDraftText } from '@/hooks/chat/useDraft';
 import { useMessagePreviewText } from '@/hooks/chat/useMessagePreviewText';
 import { useOpenConversation } from '@/hooks/inbox/useOpenConversation';
 import type { Conversation } from '@/services/conversations.service';
-import { logFailure } from '@/utils/logFailure';
+import { playHaptic } from '@/utils/playHaptic';
 
 import { ConversationPicture } from './ConversationPicture';
 import { InboxRow } from './InboxRow';
@@ -76,7 +75,7 @@ export const ConversationRow = memo(function ConversationRow({
   const { id, title, taskId, taskStatus, unreadCount, isMuted, isPinned } = conversation;
 
   function openMenu(): void {
-    impactAsync(ImpactFeedbackStyle.Medium).catch(logFailure('Playing haptic feedback'));
+    playHaptic('medium');
     onOpenMenu(id);
   }
 

@@ -4,6 +4,7 @@ import type { UseInfiniteQueryResult } from '@tanstack/react-query';
 import { type ReactElement, type ReactNode, useRef } from 'react';
 
 import { AppRefreshControl } from '@/components/ui/AppRefreshControl';
+import { ListCell } from '@/components/ui/ListCell';
 import { ListFooterSpinner } from '@/components/ui/ListFooterSpinner';
 
 import { useStyles } from './InboxList.styles';
@@ -41,6 +42,7 @@ export function InboxList<Row extends { id: string }>({
   return (
     <FlashList
       {...listProps}
+      CellRendererComponent={ListCell}
       contentContainerStyle={rows.length > 0 ? styles.content : styles.emptyContent}
       data={rows}
       keyboardDismissMode="on-drag"

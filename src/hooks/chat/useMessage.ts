@@ -5,7 +5,6 @@ import {
   useQueryClient,
   type UseQueryResult,
 } from '@tanstack/react-query';
-import { selectionAsync } from 'expo-haptics';
 
 import { useCurrentUser } from '@/contexts/SessionContext';
 import { useOptimisticMutation } from '@/hooks/common/useOptimisticMutation';
@@ -17,7 +16,7 @@ import {
   setReaction,
 } from '@/services/messages.service';
 import { applyReaction, hasReacted } from '@/utils/chat/reactions';
-import { logFailure } from '@/utils/logFailure';
+import { playHaptic } from '@/utils/playHaptic';
 
 import {
   findListedMessage,
@@ -94,7 +93,7 @@ export function useToggleReaction(): (message: Message, emoji: string) => void {
   );
 
   return (message, emoji) => {
-    selectionAsync().catch(logFailure('Playing haptic feedback'));
+    playHaptic('selection');
     mutate({ message, emoji, isAdded: !hasReacted(message.reactions, emoji, userId) });
   };
 }

@@ -90,7 +90,7 @@ function setUnread(queryClient: QueryClient, conversationId: string, isUnread: b
 }
 
 /** Writes `conversation` to its own query, the Inbox lists and the tab badge. */
-export function storeConversation(queryClient: QueryClient, conversation: Conversation): void {
+function storeConversation(queryClient: QueryClient, conversation: Conversation): void {
   const { id, isMuted, unreadCount } = conversation;
   if (queryClient.getQueryState(conversationKeys.detail(id))) {
     queryClient.setQueryData(conversationKeys.detail(id), conversation);

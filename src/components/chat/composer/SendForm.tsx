@@ -1,4 +1,3 @@
-import { impactAsync, ImpactFeedbackStyle } from 'expo-haptics';
 import Camera from 'lucide-react-native/icons/camera';
 import Paperclip from 'lucide-react-native/icons/paperclip';
 import SendHorizontal from 'lucide-react-native/icons/send-horizontal';
@@ -17,7 +16,7 @@ import { useTypingNotice } from '@/hooks/chat/useTyping';
 import type { CompletedUpload } from '@/services/attachments.service';
 import { getScopeId, type MessageScope } from '@/services/messages.service';
 import { type Draft, serializeDraft } from '@/utils/chat/draft';
-import { logFailure } from '@/utils/logFailure';
+import { playHaptic } from '@/utils/playHaptic';
 
 import { DraftField } from './DraftField';
 
@@ -56,7 +55,7 @@ export function SendForm({ scope, uploads, autoFocus, onSent }: SendFormProps): 
       mentions: sentDraft.mentions.map(({ id }) => id),
       uploads: completedUploads,
     });
-    impactAsync(ImpactFeedbackStyle.Light).catch(logFailure('Playing haptic feedback'));
+    playHaptic('light');
     onSent();
   }
 

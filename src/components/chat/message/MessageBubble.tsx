@@ -1,5 +1,4 @@
 import { useRecyclingState } from '@shopify/flash-list';
-import { impactAsync, ImpactFeedbackStyle } from 'expo-haptics';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useWindowDimensions, View } from 'react-native';
@@ -11,7 +10,7 @@ import { AppText } from '@/components/ui/AppText';
 import { getToneForId } from '@/design/getToneForId';
 import { useMember } from '@/hooks/members/useMembers';
 import type { Message } from '@/services/messages.service';
-import { logFailure } from '@/utils/logFailure';
+import { playHaptic } from '@/utils/playHaptic';
 
 import { BUBBLE_PADDING, useStyles } from './MessageBubble.styles';
 import { MessageText } from './MessageText';
@@ -47,7 +46,7 @@ export function MessageBubble({
   const text = isShowingOriginal ? message.originalText : message.displayText;
 
   function handleLongPress() {
-    impactAsync(ImpactFeedbackStyle.Medium).catch(logFailure('Playing haptic feedback'));
+    playHaptic('medium');
     onOpenActions();
   }
 

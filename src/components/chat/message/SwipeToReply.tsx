@@ -1,4 +1,3 @@
-import { impactAsync, ImpactFeedbackStyle } from 'expo-haptics';
 import Reply from 'lucide-react-native/icons/reply';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
@@ -7,7 +6,7 @@ import Animated, { useAnimatedStyle, useSharedValue, withTiming } from 'react-na
 import { scheduleOnRN } from 'react-native-worklets';
 
 import { Icon } from '@/components/ui/Icon';
-import { logFailure } from '@/utils/logFailure';
+import { playHaptic } from '@/utils/playHaptic';
 
 import { useStyles } from './SwipeToReply.styles';
 
@@ -19,10 +18,6 @@ interface SwipeToReplyProps {
   isEnabled: boolean;
   onReply: () => void;
   children: ReactNode;
-}
-
-function playHaptic(): void {
-  impactAsync(ImpactFeedbackStyle.Light).catch(logFailure('Playing haptic feedback'));
 }
 
 /** The swipe goes to the left, because a swipe to the right is the system's back gesture. */
@@ -42,7 +37,7 @@ export function SwipeToReply({ isEnabled, onReply, children }: SwipeToReplyProps
     .failOffsetY([-ACTIVATION_DISTANCE, ACTIVATION_DISTANCE])
     .onUpdate(({ translationX }) => {
       if (distance.get() < REPLY_DISTANCE && -translationX >= REPLY_DISTANCE) {
-        scheduleOnRN(playHaptic);
+        scheduleOnRN(playHaptic, 'light');
       }
       distance.set(Math.min(Math.max(-translationX, 0), MAX_DISTANCE));
     })
