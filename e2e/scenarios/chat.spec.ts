@@ -110,6 +110,19 @@ test('messages and an edit made while disconnected appear once and in order', as
   await scrollUntilVisible(page, 'Launch on Friday', -600);
 });
 
+test('a button leads to a new reply whose parent is off screen', async ({ team, signIn }) => {
+  const { nadia, tom } = team.accounts;
+  const groupId = await createGroup(team);
+  const [parentId] = await postNotes(nadia, groupId, 30);
+  const reply = { text: 'Late answer', parentId };
+  await callApi(tom, 'POST', `/conversations/${groupId}/messages`, reply);
+  const page = await signIn(nadia, `/conversations/${groupId}`);
+
+  await page.getByRole('button', { name: 'New reply from Tom' }).click();
+
+  await expect(getBubble(page, 'Late answer')).toBeVisible();
+});
+
 test('a swipe to the left opens the reply thread', async ({ team, signIn }) => {
   const groupId = await createGroup(team);
   await postMessage(team.accounts.nadia, groupId, 'Who takes the notes?');

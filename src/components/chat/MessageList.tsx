@@ -54,6 +54,7 @@ export function MessageList({
   // Ids, because an older page shifts every index.
   const [visibleIds, setVisibleIds] = useState<string[]>([]);
   const lastIndex = findIndex(visibleIds.at(-1));
+  const isLastRowVisible = lastIndex === rows.length - 1;
 
   useTimelinePaging(timeline, { firstIndex: findIndex(visibleIds[0]), lastIndex });
   useReadPosition(options, timeline, lastIndex);
@@ -70,7 +71,7 @@ export function MessageList({
 
   /** The keyboard and the composer's bars shrink the list, which must not hide the last row. */
   function keepBottomVisible() {
-    if (lastIndex === rows.length - 1 && !isScrolledUp) {
+    if (isLastRowVisible && !isScrolledUp) {
       listRef.current?.scrollToEnd({ animated: false });
     }
   }
@@ -136,7 +137,7 @@ export function MessageList({
           visibleMessageIds={visibleIds}
         />
       )}
-      {(isScrolledUp || query.hasPreviousPage) && (
+      {((isScrolledUp && !isLastRowVisible) || query.hasPreviousPage) && (
         <JumpToLatestButton
           onPress={onJumpToLatest}
           unreadCount={parent ? 0 : conversation.unreadCount}

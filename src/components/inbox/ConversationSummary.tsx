@@ -3,23 +3,22 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { AppText } from '@/components/ui/AppText';
-import { useCurrentUser } from '@/contexts/SessionContext';
-import { useMember } from '@/hooks/members/useMembers';
+import { useDirectChatPartner } from '@/hooks/inbox/useDirectChatPartner';
 import type { Conversation } from '@/services/conversations.service';
 
 import { ConversationPicture } from './ConversationPicture';
 import { useStyles } from './ConversationSummary.styles';
 
-function useSummaryLines({ kind, memberIds, projectName }: Conversation): (string | null)[] {
+function useSummaryLines(conversation: Conversation): (string | null)[] {
+  const { kind, projectName } = conversation;
   const { t } = useTranslation(['inbox', 'common']);
-  const user = useCurrentUser();
-  const person = useMember(kind === 'direct' ? memberIds.find((id) => id !== user.id) : null);
+  const partner = useDirectChatPartner(conversation);
 
-  if (!person) {
+  if (!partner) {
     return [t(`kinds.${kind}`), kind === 'task' ? projectName : null];
   }
-  return person.isActive
-    ? [t(`common:roles.${person.role}`), person.email]
+  return partner.isActive
+    ? [t(`common:roles.${partner.role}`), partner.email]
     : [t('common:unknownMember')];
 }
 

@@ -8,9 +8,8 @@ import { ConversationPicture } from '@/components/inbox/ConversationPicture';
 import { IconButton } from '@/components/ui/IconButton';
 import { Screen } from '@/components/ui/Screen';
 import { ScreenHeader } from '@/components/ui/ScreenHeader';
-import { useCurrentUser } from '@/contexts/SessionContext';
 import { useConversation } from '@/hooks/inbox/useConversation';
-import { useMember } from '@/hooks/members/useMembers';
+import { useDirectChatPartner } from '@/hooks/inbox/useDirectChatPartner';
 import type { ScreenProps } from '@/navigation/routes';
 import { useAppNavigation } from '@/navigation/useAppNavigation';
 import type { Conversation } from '@/services/conversations.service';
@@ -19,8 +18,7 @@ function ConversationHeader({ conversation }: { conversation: Conversation }): R
   const { id: conversationId, kind, taskId, memberIds } = conversation;
   const { t } = useTranslation(['chat', 'common']);
   const navigation = useAppNavigation();
-  const userId = useCurrentUser().id;
-  const partner = useMember(kind === 'direct' ? memberIds.find((id) => id !== userId) : undefined);
+  const partner = useDirectChatPartner(conversation);
 
   function getSubtitle(): string | undefined {
     if (kind === 'direct') {

@@ -184,6 +184,16 @@ describe('notes', () => {
     expect(await screen.findByText('A client can read this')).toBeOnTheScreen();
   });
 
+  it('replaces the field in a direct chat with a removed member', async () => {
+    const chat = new TestChat({ kind: 'direct' });
+    chat.server.accounts.owner.isActive = false;
+
+    await chat.open();
+
+    expect(await screen.findByText(/no longer in the workspace/)).toBeOnTheScreen();
+    expect(screen.queryByLabelText('Message')).not.toBeOnTheScreen();
+  });
+
   it('replaces the field in an archived project', async () => {
     await new TestChat({ kind: 'project', projectId: 'project', canPost: false }).open();
 

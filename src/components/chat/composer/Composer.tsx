@@ -1,5 +1,7 @@
+import type { LucideIcon } from 'lucide-react-native';
 import Archive from 'lucide-react-native/icons/archive';
 import Eye from 'lucide-react-native/icons/eye';
+import UserX from 'lucide-react-native/icons/user-x';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -8,12 +10,26 @@ import { AppText } from '@/components/ui/AppText';
 import { Icon } from '@/components/ui/Icon';
 import { useAttachmentUploads } from '@/hooks/attachments/useAttachmentUploads';
 import { useDiscardGuard } from '@/hooks/common/useDiscardGuard';
+import { useDirectChatPartner } from '@/hooks/inbox/useDirectChatPartner';
 import type { Conversation } from '@/services/conversations.service';
 import type { Message, MessageScope } from '@/services/messages.service';
 
 import { useStyles } from './Composer.styles';
 import { EditForm } from './EditForm';
 import { SendForm } from './SendForm';
+
+function ReadOnlyNote({ icon, text }: { icon: LucideIcon; text: string }): ReactNode {
+  const styles = useStyles();
+
+  return (
+    <View style={styles.readOnlyNote}>
+      <Icon icon={icon} />
+      <AppText color="secondary" style={styles.noteText} variant="secondary">
+        {text}
+      </AppText>
+    </View>
+  );
+}
 
 interface ComposerProps {
   conversation: Conversation;
@@ -34,19 +50,16 @@ export function Composer({
 }: ComposerProps): ReactNode {
   const { t } = useTranslation('chat');
   const styles = useStyles();
+  const partner = useDirectChatPartner(conversation);
   // Held here, so that picked files outlast the editing of another message.
   const uploads = useAttachmentUploads();
   useDiscardGuard(uploads.items.length > 0);
 
   if (!conversation.canPost) {
-    return (
-      <View style={styles.readOnlyNote}>
-        <Icon icon={Archive} />
-        <AppText color="secondary" style={styles.noteText} variant="secondary">
-          {t(conversation.projectId ? 'composer.archived' : 'composer.readOnly')}
-        </AppText>
-      </View>
-    );
+    return <ReadOnlyNote icon={Archive} text={t('composer.archived')} />;
+  }
+  if (partner?.isActive === false) {
+    return <ReadOnlyNote icon={UserX} text={t('composer.partnerRemoved')} />;
   }
   return (
     <View style={styles.composer}>
