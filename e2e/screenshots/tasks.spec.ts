@@ -145,3 +145,16 @@ test('long text, offline and deleted', async ({ team, signIn, saveScreenshot, t 
   await expect(page.getByText(t('ui:unavailable.title'))).toBeVisible();
   await saveScreenshot(page, 'tasks-detail-unavailable');
 });
+
+test('archived project', async ({ demo, signIn, saveScreenshot, t }) => {
+  const { nadia } = demo.accounts;
+  const page = await signIn(nadia, `/tasks/${demo.taskIds['Fix login']}`);
+  await getButton(page, t('tasks:detail.edit')).click();
+  const projectPath = `/projects/${demo.projectIds['Website relaunch']}`;
+  await callApi(nadia, 'PATCH', projectPath, { archived: true });
+  await expect(getButton(page, t('ui:save'))).toBeDisabled();
+  await saveScreenshot(page, 'tasks-editor-archived');
+
+  await getButton(page, t('ui:close')).click();
+  await saveScreenshot(page, 'tasks-detail-archived');
+});

@@ -168,6 +168,9 @@ test('sign in and password reset', async ({ team, openPhone, page, t, saveScreen
   await saveScreenshot(phone, 'auth-sign-in');
   await phone.getByLabel(t('auth:signIn.email'), { exact: true }).fill(email);
   await phone.getByLabel(t('auth:signIn.password'), { exact: true }).fill('not the password');
+  await pressButton(phone, t('auth:signIn.submit'));
+  await phone.getByText(t('auth:errors.wrong_credentials')).waitFor();
+  await saveScreenshot(phone, 'auth-wrong-credentials');
   await phone.route(`${SERVER_URL}/auth/login`, (route) => route.abort());
   await pressButton(phone, t('auth:signIn.submit'));
   await phone.getByText(t('auth:signIn.noConnectionHint')).waitFor();

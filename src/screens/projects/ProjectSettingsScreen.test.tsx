@@ -27,6 +27,17 @@ describe('Project settings', () => {
     expect(await screen.findByRole('button', { name: 'Name, Shop' })).toBeOnTheScreen();
   });
 
+  it('offers an invitation when nobody is left to add', async () => {
+    const { user, server, projectId } = await renderSettings('owner');
+    const memberIds = server.accounts.listMembers().map(({ id }) => id);
+    await act(async () => server.projects.updateProject(projectId, { memberIds }));
+    await user.press(screen.getByRole('button', { name: 'Add members' }));
+
+    await user.press(await screen.findByRole('button', { name: 'Invite people' }));
+
+    expect(await screen.findByLabelText('E-mail')).toBeOnTheScreen();
+  });
+
   it('restores the language when the server refuses the change', async () => {
     const { user, server } = await renderSettings('owner');
     server.http.refuseNextRequest('PATCH /projects/:id', 409, 'project_archived');
