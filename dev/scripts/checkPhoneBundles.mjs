@@ -8,7 +8,9 @@ function listBundledSources(platform) {
   const directory = path.join(exportDirectory, '_expo/static/js', platform);
   return readdirSync(directory)
     .filter((fileName) => fileName.endsWith('.map'))
-    .flatMap((fileName) => JSON.parse(readFileSync(path.join(directory, fileName), 'utf8')).sources);
+    .flatMap(
+      (fileName) => JSON.parse(readFileSync(path.join(directory, fileName), 'utf8')).sources,
+    );
 }
 
 for (const platform of ['ios', 'android']) {
