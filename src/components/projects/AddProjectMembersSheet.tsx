@@ -1,10 +1,11 @@
-import { Button } from '@/components/ui/Button';
+import { type ReactNode, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
 import type { Member } from '@/api/types';
 import { MemberPickerList } from '@/components/inbox/MemberPickerList';
+import { Button } from '@/components/ui/Button';
 import { Notice } from '@/components/ui/Notice';
-import { type ReactNode, useState } from 'react';
 import { Sheet } from '@/components/ui/Sheet';
-import { useTranslation } from 'react-i18next';
 import { toggleValue } from '@/utils/toggleValue';
 
 interface AddProjectMembersSheetProps {

@@ -1,17 +1,19 @@
-import { Button } from '@/components/ui/Button';
+import type { ReactNode } from 'react';
+import { useController } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
 import { FormErrorNotice } from '@/components/common/FormErrorNotice';
 import { FormTextField } from '@/components/common/FormTextField';
 import { LanguageRow } from '@/components/common/LanguageRow';
-import type { Project } from '@/services/projects.service';
-import type { ReactNode } from 'react';
+import { Button } from '@/components/ui/Button';
 import { RowGroup } from '@/components/ui/RowGroup';
 import { Sheet } from '@/components/ui/Sheet';
-import { View } from 'react-native';
 import { useIsOnline } from '@/contexts/ConnectionContext';
 import { useNewProjectForm } from '@/hooks/projects/useProjectActions';
+import type { Project } from '@/services/projects.service';
+
 import { useStyles } from './NewProjectSheet.styles';
-import { useTranslation } from 'react-i18next';
-import { useController } from 'react-hook-form';
 
 interface NewProjectFormProps {
   onCreated: (project: Project) => void;

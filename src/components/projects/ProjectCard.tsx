@@ -1,18 +1,20 @@
+import ChevronRight from 'lucide-react-native/icons/chevron-right';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
 import { AppText } from '@/components/ui/AppText';
 import { AvatarStack } from '@/components/ui/AvatarStack';
 import { Card } from '@/components/ui/Card';
 import { Icon } from '@/components/ui/Icon';
 import { ProgressBar } from '@/components/ui/ProgressBar';
-import { ProjectPicture } from './ProjectPicture';
-import type { ReactNode } from 'react';
-import { View } from 'react-native';
 import { useAvatarPerson } from '@/hooks/members/useAvatarPerson';
 import { useMembersById } from '@/hooks/members/useMembers';
-import { useStyles } from './ProjectCard.styles';
-import { useTranslation } from 'react-i18next';
-import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import { useProjectSummary } from '@/hooks/projects/useProjectSummary';
 import type { Project, ProjectTaskCounts } from '@/services/projects.service';
+
+import { useStyles } from './ProjectCard.styles';
+import { ProjectPicture } from './ProjectPicture';
 
 interface ProjectCardProps {
   project: Project;

@@ -1,16 +1,18 @@
-import { AppRefreshControl } from '@/components/ui/AppRefreshControl';
-import { FirstInvitationCard } from '@/components/team/FirstInvitationCard';
-import { ListCell } from '@/components/ui/ListCell';
-import type { Project } from '@/services/projects.service';
-import { ProjectCard } from './ProjectCard';
-import type { ReactElement, ReactNode } from 'react';
-import { SectionHeader } from '@/components/ui/SectionHeader';
-import { View } from 'react-native';
-import { useAppNavigation } from '@/navigation/useAppNavigation';
-import { useProjectTaskCounts } from '@/hooks/projects/useProjectTaskCounts';
-import { useStyles } from './ProjectList.styles';
-import { useTranslation } from 'react-i18next';
 import { FlashList } from '@shopify/flash-list';
+import type { ReactElement, ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { FirstInvitationCard } from '@/components/team/FirstInvitationCard';
+import { AppRefreshControl } from '@/components/ui/AppRefreshControl';
+import { ListCell } from '@/components/ui/ListCell';
+import { SectionHeader } from '@/components/ui/SectionHeader';
+import { useProjectTaskCounts } from '@/hooks/projects/useProjectTaskCounts';
+import { useAppNavigation } from '@/navigation/useAppNavigation';
+import type { Project } from '@/services/projects.service';
+
+import { ProjectCard } from './ProjectCard';
+import { useStyles } from './ProjectList.styles';
 
 const NO_TASKS = { openCount: 0, doneCount: 0 };
 

@@ -1,22 +1,24 @@
+import UserMinus from 'lucide-react-native/icons/user-minus';
+import UserPlus from 'lucide-react-native/icons/user-plus';
+import { type ReactNode, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import type { Member } from '@/api/types';
 import { MemberRow } from '@/components/inbox/MemberRow';
-import { AddProjectMembersSheet } from './AddProjectMembersSheet';
+import { useConfirm } from '@/components/ui/ConfirmProvider';
 import { IconButton } from '@/components/ui/IconButton';
 import { IconTile } from '@/components/ui/IconTile';
 import { ListRow } from '@/components/ui/ListRow';
-import type { Member } from '@/api/types';
-import { useCurrentUser } from '@/contexts/SessionContext';
-import { useAppNavigation } from '@/navigation/useAppNavigation';
-import type { Project } from '@/services/projects.service';
-import { type ReactNode, useState } from 'react';
 import { RowGroup } from '@/components/ui/RowGroup';
-import { useConfirm } from '@/components/ui/ConfirmProvider';
 import { useIsOnline } from '@/contexts/ConnectionContext';
+import { useCurrentUser } from '@/contexts/SessionContext';
 import { useMembers } from '@/hooks/members/useMembers';
 import { useProjectActions } from '@/hooks/projects/useProjectActions';
-import { useTranslation } from 'react-i18next';
-import UserMinus from 'lucide-react-native/icons/user-minus';
-import UserPlus from 'lucide-react-native/icons/user-plus';
+import { useAppNavigation } from '@/navigation/useAppNavigation';
+import type { Project } from '@/services/projects.service';
 import { isInEveryProject } from '@/utils/roles';
+
+import { AddProjectMembersSheet } from './AddProjectMembersSheet';
 
 export function ProjectMemberGroup({ project }: { project: Project }): ReactNode {
   const { t } = useTranslation(['projects', 'common']);

@@ -1,7 +1,9 @@
-import { OptionSheet } from '@/components/ui/OptionSheet';
 import type { ReactNode } from 'react';
-import { useProjectOptions } from './useProjectOptions';
 import { useTranslation } from 'react-i18next';
+
+import { OptionSheet } from '@/components/ui/OptionSheet';
+
+import { useProjectOptions } from './useProjectOptions';
 
 const MIN_SEARCHABLE_COUNT = 8;
 

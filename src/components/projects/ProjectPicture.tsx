@@ -1,9 +1,10 @@
-import { IconTile } from '@/components/ui/IconTile';
-import type { Project } from '@/services/projects.service';
-import type { ReactNode } from 'react';
 import Archive from 'lucide-react-native/icons/archive';
 import FolderKanban from 'lucide-react-native/icons/folder-kanban';
+import type { ReactNode } from 'react';
+
+import { IconTile } from '@/components/ui/IconTile';
 import { getToneForId } from '@/design/getToneForId';
+import type { Project } from '@/services/projects.service';
 
 interface ProjectPictureProps {
   project: Project;

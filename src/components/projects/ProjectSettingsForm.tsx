@@ -1,20 +1,22 @@
-import { Button } from '@/components/ui/Button';
-import { FormRow } from '@/components/ui/FormRow';
-import { FormScrollView } from '@/components/ui/FormScrollView';
-import { LanguageRow } from '@/components/common/LanguageRow';
-import { NameRow } from '@/components/common/NameRow';
-import { Notice } from '@/components/ui/Notice';
-import type { Project } from '@/services/projects.service';
-import { ProjectMemberGroup } from './ProjectMemberGroup';
-import type { ReactNode } from 'react';
-import { RowGroup } from '@/components/ui/RowGroup';
-import { useConfirm } from '@/components/ui/ConfirmProvider';
-import { useIsOnline } from '@/contexts/ConnectionContext';
-import { useProjectActions } from '@/hooks/projects/useProjectActions';
-import { useTranslation } from 'react-i18next';
 import Archive from 'lucide-react-native/icons/archive';
 import ArchiveRestore from 'lucide-react-native/icons/archive-restore';
 import Type from 'lucide-react-native/icons/type';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { LanguageRow } from '@/components/common/LanguageRow';
+import { NameRow } from '@/components/common/NameRow';
+import { Button } from '@/components/ui/Button';
+import { useConfirm } from '@/components/ui/ConfirmProvider';
+import { FormRow } from '@/components/ui/FormRow';
+import { FormScrollView } from '@/components/ui/FormScrollView';
+import { Notice } from '@/components/ui/Notice';
+import { RowGroup } from '@/components/ui/RowGroup';
+import { useIsOnline } from '@/contexts/ConnectionContext';
+import { useProjectActions } from '@/hooks/projects/useProjectActions';
+import type { Project } from '@/services/projects.service';
+
+import { ProjectMemberGroup } from './ProjectMemberGroup';
 
 export function ProjectSettingsForm({ project }: { project: Project }): ReactNode {
   const { t } = useTranslation('projects');

@@ -1,6 +1,7 @@
-import { ProjectPicture } from './ProjectPicture';
-import { useProjects } from '@/hooks/projects/useProjects';
 import type { SheetOption } from '@/components/ui/OptionList';
+import { useProjects } from '@/hooks/projects/useProjects';
+
+import { ProjectPicture } from './ProjectPicture';
 
 /** The projects that are not archived, as the options of a sheet. */
 export function useProjectOptions(): SheetOption<string>[] {

@@ -1,13 +1,14 @@
-import { FormRow } from '@/components/ui/FormRow';
-import type { ReactNode } from 'react';
-import { RowGroup } from '@/components/ui/RowGroup';
-import { useAppNavigation } from '@/navigation/useAppNavigation';
-import { useConfirm } from '@/components/ui/ConfirmProvider';
-import { useSession, useSessionActions } from '@/contexts/SessionContext';
-import { useTranslation } from 'react-i18next';
 import KeyRound from 'lucide-react-native/icons/key-round';
 import LogOut from 'lucide-react-native/icons/log-out';
 import UserX from 'lucide-react-native/icons/user-x';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { useConfirm } from '@/components/ui/ConfirmProvider';
+import { FormRow } from '@/components/ui/FormRow';
+import { RowGroup } from '@/components/ui/RowGroup';
+import { useSession, useSessionActions } from '@/contexts/SessionContext';
+import { useAppNavigation } from '@/navigation/useAppNavigation';
 import { formatServerUrl } from '@/utils/serverUrl';
 
 export function AccountGroup(): ReactNode {

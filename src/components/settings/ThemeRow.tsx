@@ -1,12 +1,13 @@
-import { FormRow } from '@/components/ui/FormRow';
-import { OptionSheet } from '@/components/ui/OptionSheet';
-import { type ReactNode, useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import Moon from 'lucide-react-native/icons/moon';
 import Smartphone from 'lucide-react-native/icons/smartphone';
 import Sun from 'lucide-react-native/icons/sun';
 import SunMoon from 'lucide-react-native/icons/sun-moon';
+import { type ReactNode, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { FormRow } from '@/components/ui/FormRow';
 import type { SheetOption } from '@/components/ui/OptionList';
+import { OptionSheet } from '@/components/ui/OptionSheet';
 import { type ThemePreference, useThemePreference } from '@/contexts/themePreference';
 
 export function ThemeRow(): ReactNode {

@@ -1,14 +1,16 @@
+import UserPlus from 'lucide-react-native/icons/user-plus';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { ScreenIntro } from '@/components/common/ScreenIntro';
 import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
 import { IconTile } from '@/components/ui/IconTile';
-import type { ReactNode } from 'react';
-import { ScreenIntro } from '@/components/common/ScreenIntro';
-import { useAppNavigation } from '@/navigation/useAppNavigation';
-import { useInvitations } from '@/hooks/team/useInvitations';
 import { useMembers } from '@/hooks/members/useMembers';
+import { useInvitations } from '@/hooks/team/useInvitations';
+import { useAppNavigation } from '@/navigation/useAppNavigation';
+
 import { useStyles } from './FirstInvitationCard.styles';
-import { useTranslation } from 'react-i18next';
-import UserPlus from 'lucide-react-native/icons/user-plus';
 
 /** Leads an owner who is still alone to the first invitation. */
 export function FirstInvitationCard(): ReactNode {

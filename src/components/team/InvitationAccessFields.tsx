@@ -1,16 +1,18 @@
-import { FormRow } from '@/components/ui/FormRow';
-import { MultiOptionSheet } from '@/components/ui/MultiOptionSheet';
-import { type ReactNode, useState } from 'react';
-import { RoleSheet } from './RoleSheet';
-import { RowGroup } from '@/components/ui/RowGroup';
-import { useErrorMessages } from '@/hooks/common/useErrorMessages';
-import { useProjectOptions } from '@/components/projects/useProjectOptions';
-import { useTranslation } from 'react-i18next';
 import FolderKanban from 'lucide-react-native/icons/folder-kanban';
 import ShieldCheck from 'lucide-react-native/icons/shield-check';
+import { type ReactNode, useState } from 'react';
 import { type Control, useController } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+
+import { useProjectOptions } from '@/components/projects/useProjectOptions';
+import { FormRow } from '@/components/ui/FormRow';
+import { MultiOptionSheet } from '@/components/ui/MultiOptionSheet';
+import { RowGroup } from '@/components/ui/RowGroup';
+import { useErrorMessages } from '@/hooks/common/useErrorMessages';
 import type { InvitationValues } from '@/hooks/team/useInvitationForm';
 import { isInEveryProject } from '@/utils/roles';
+
+import { RoleSheet } from './RoleSheet';
 
 export function InvitationAccessFields({
   control,

@@ -1,20 +1,21 @@
-import { Button } from '@/components/ui/Button';
-import { FormScrollView } from '@/components/ui/FormScrollView';
-import { IconButton } from '@/components/ui/IconButton';
-import { IconTile } from '@/components/ui/IconTile';
-import type { Invitation } from '@/services/team.service';
-import { ListRow } from '@/components/ui/ListRow';
-import type { ReactNode } from 'react';
-import { RowGroup } from '@/components/ui/RowGroup';
-import { ScreenHeader } from '@/components/ui/ScreenHeader';
-import { ScreenIntro } from '@/components/common/ScreenIntro';
-import { useAppNavigation } from '@/navigation/useAppNavigation';
-import { useInvitationActions } from '@/hooks/team/useInvitations';
-import { useTranslation } from 'react-i18next';
 import Copy from 'lucide-react-native/icons/copy';
 import Link from 'lucide-react-native/icons/link';
 import MailCheck from 'lucide-react-native/icons/mail-check';
 import Share from 'lucide-react-native/icons/share';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { ScreenIntro } from '@/components/common/ScreenIntro';
+import { Button } from '@/components/ui/Button';
+import { FormScrollView } from '@/components/ui/FormScrollView';
+import { IconButton } from '@/components/ui/IconButton';
+import { IconTile } from '@/components/ui/IconTile';
+import { ListRow } from '@/components/ui/ListRow';
+import { RowGroup } from '@/components/ui/RowGroup';
+import { ScreenHeader } from '@/components/ui/ScreenHeader';
+import { useInvitationActions } from '@/hooks/team/useInvitations';
+import { useAppNavigation } from '@/navigation/useAppNavigation';
+import type { Invitation } from '@/services/team.service';
 
 interface InvitationConfirmationProps {
   invitation: Invitation;

@@ -1,18 +1,20 @@
+import type { ReactNode } from 'react';
+import { useController, useFormState } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+
 import { EmailField } from '@/components/common/EmailField';
 import { FormErrorNotice } from '@/components/common/FormErrorNotice';
-import { FormScrollView } from '@/components/ui/FormScrollView';
-import type { Invitation } from '@/services/team.service';
-import { InvitationAccessFields } from './InvitationAccessFields';
 import { LanguageRow } from '@/components/common/LanguageRow';
-import type { ReactNode } from 'react';
+import { FormScrollView } from '@/components/ui/FormScrollView';
 import { RowGroup } from '@/components/ui/RowGroup';
 import { ScreenHeader } from '@/components/ui/ScreenHeader';
-import { useAppNavigation } from '@/navigation/useAppNavigation';
+import { useIsOnline } from '@/contexts/ConnectionContext';
 import { useDiscardGuard } from '@/hooks/common/useDiscardGuard';
 import { useInvitationForm } from '@/hooks/team/useInvitationForm';
-import { useIsOnline } from '@/contexts/ConnectionContext';
-import { useTranslation } from 'react-i18next';
-import { useController, useFormState } from 'react-hook-form';
+import { useAppNavigation } from '@/navigation/useAppNavigation';
+import type { Invitation } from '@/services/team.service';
+
+import { InvitationAccessFields } from './InvitationAccessFields';
 
 export function InvitationForm({
   onCreated,

@@ -1,19 +1,20 @@
-import { ActionSheet, type SheetAction } from '@/components/ui/ActionSheet';
-import { IconTile } from '@/components/ui/IconTile';
-import type { Invitation } from '@/services/team.service';
-import { ListRow } from '@/components/ui/ListRow';
-import { type ReactNode, useState } from 'react';
-import { RowGroup } from '@/components/ui/RowGroup';
-import { useFormatters } from '@/hooks/common/useFormatters';
-import { useInvitationActions } from '@/hooks/team/useInvitations';
-import { useIsOnline } from '@/contexts/ConnectionContext';
-import { useTranslation } from 'react-i18next';
+import CircleX from 'lucide-react-native/icons/circle-x';
 import Copy from 'lucide-react-native/icons/copy';
 import Mail from 'lucide-react-native/icons/mail';
 import MailWarning from 'lucide-react-native/icons/mail-warning';
 import RotateCw from 'lucide-react-native/icons/rotate-cw';
 import Share from 'lucide-react-native/icons/share';
-import CircleX from 'lucide-react-native/icons/circle-x';
+import { type ReactNode, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { ActionSheet, type SheetAction } from '@/components/ui/ActionSheet';
+import { IconTile } from '@/components/ui/IconTile';
+import { ListRow } from '@/components/ui/ListRow';
+import { RowGroup } from '@/components/ui/RowGroup';
+import { useIsOnline } from '@/contexts/ConnectionContext';
+import { useFormatters } from '@/hooks/common/useFormatters';
+import { useInvitationActions } from '@/hooks/team/useInvitations';
+import type { Invitation } from '@/services/team.service';
 import { toCalendarDate } from '@/utils/calendarDate';
 
 export function InvitationGroup({ invitations }: { invitations: Invitation[] }): ReactNode {

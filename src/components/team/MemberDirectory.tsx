@@ -1,19 +1,21 @@
+import SearchX from 'lucide-react-native/icons/search-x';
+import { type ReactNode, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import type { Member } from '@/api/types';
 import { AppRefreshControl } from '@/components/ui/AppRefreshControl';
 import { EmptyState } from '@/components/ui/EmptyState';
-import { FirstInvitationCard } from './FirstInvitationCard';
 import { FormScrollView } from '@/components/ui/FormScrollView';
-import { InvitationGroup } from './InvitationGroup';
-import type { Member } from '@/api/types';
-import { MemberGroup } from './MemberGroup';
 import { Notice } from '@/components/ui/Notice';
-import { type ReactNode, useState } from 'react';
 import { SearchField } from '@/components/ui/SearchField';
 import { useCurrentUser } from '@/contexts/SessionContext';
 import { useInvitations } from '@/hooks/team/useInvitations';
-import { useTranslation } from 'react-i18next';
-import SearchX from 'lucide-react-native/icons/search-x';
 import { normalizeText } from '@/utils/normalizeText';
 import { ROLES } from '@/utils/roles';
+
+import { FirstInvitationCard } from './FirstInvitationCard';
+import { InvitationGroup } from './InvitationGroup';
+import { MemberGroup } from './MemberGroup';
 
 const MIN_SEARCHABLE_COUNT = 8;
 

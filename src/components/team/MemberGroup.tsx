@@ -1,18 +1,20 @@
-import { ActionSheet, type SheetAction } from '@/components/ui/ActionSheet';
-import type { Member } from '@/api/types';
-import { PersonRow } from '@/components/ui/PersonRow';
-import { type ReactNode, useState } from 'react';
-import { RoleSheet } from './RoleSheet';
-import { RowGroup } from '@/components/ui/RowGroup';
-import { useAvatarPerson } from '@/hooks/members/useAvatarPerson';
-import { useCurrentUser } from '@/contexts/SessionContext';
-import { useIsOnline } from '@/contexts/ConnectionContext';
-import { useMemberActions } from '@/hooks/team/useMemberActions';
-import { useOpenDirectChat } from '@/hooks/inbox/useOpenDirectChat';
-import { useTranslation } from 'react-i18next';
 import MessageCircle from 'lucide-react-native/icons/message-circle';
 import ShieldCheck from 'lucide-react-native/icons/shield-check';
 import UserMinus from 'lucide-react-native/icons/user-minus';
+import { type ReactNode, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import type { Member } from '@/api/types';
+import { ActionSheet, type SheetAction } from '@/components/ui/ActionSheet';
+import { PersonRow } from '@/components/ui/PersonRow';
+import { RowGroup } from '@/components/ui/RowGroup';
+import { useIsOnline } from '@/contexts/ConnectionContext';
+import { useCurrentUser } from '@/contexts/SessionContext';
+import { useOpenDirectChat } from '@/hooks/inbox/useOpenDirectChat';
+import { useAvatarPerson } from '@/hooks/members/useAvatarPerson';
+import { useMemberActions } from '@/hooks/team/useMemberActions';
+
+import { RoleSheet } from './RoleSheet';
 
 interface MemberGroupProps {
   title: string;

@@ -1,7 +1,9 @@
-import { Badge } from '@/components/ui/Badge';
 import type { ReactNode } from 'react';
-import type { Role } from '@/api/types';
 import { useTranslation } from 'react-i18next';
+
+import type { Role } from '@/api/types';
+import { Badge } from '@/components/ui/Badge';
+
 import { ROLE_APPEARANCE } from './roleAppearance';
 
 export function RoleBadge({ role }: { role: Role }): ReactNode {

@@ -1,9 +1,11 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import type { Role } from '@/api/types';
 import { IconTile } from '@/components/ui/IconTile';
 import { OptionSheet } from '@/components/ui/OptionSheet';
-import type { ReactNode } from 'react';
-import type { Role } from '@/api/types';
-import { useTranslation } from 'react-i18next';
 import { ROLES } from '@/utils/roles';
+
 import { ROLE_APPEARANCE } from './roleAppearance';
 
 interface RoleSheetProps {

@@ -10,7 +10,7 @@ import { useConfirm } from '@/components/ui/ConfirmProvider';
 import { IconButton } from '@/components/ui/IconButton';
 import { useToast } from '@/components/ui/ToastProvider';
 import { useIsOnline } from '@/contexts/ConnectionContext';
-import { useWikiLinkActions } from '@/hooks/wiki/useWikiLinkActions';
+import { useCopyPageLink } from '@/hooks/wiki/useCopyPageLink';
 import { useDeleteWikiPage } from '@/hooks/wiki/useWikiPages';
 import { setWikiDraft } from '@/hooks/wiki/wikiDrafts';
 import { useAppNavigation } from '@/navigation/useAppNavigation';
@@ -22,7 +22,7 @@ export function WikiPageMenu({ page }: { page: WikiPage }): ReactNode {
   const confirm = useConfirm();
   const toast = useToast();
   const isOnline = useIsOnline();
-  const { copyPageLink } = useWikiLinkActions();
+  const copyPageLink = useCopyPageLink();
   const [isOpen, setIsOpen] = useState(false);
   const deletion = useDeleteWikiPage(() => {
     setWikiDraft(page.id, undefined);

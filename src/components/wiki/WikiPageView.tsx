@@ -13,7 +13,7 @@ import { Notice } from '@/components/ui/Notice';
 import { ScreenHeader } from '@/components/ui/ScreenHeader';
 import { useEditedLabel } from '@/hooks/wiki/useEditedLabel';
 import { useMarkdownDocument } from '@/hooks/wiki/useMarkdownDocument';
-import { useWikiLinkActions } from '@/hooks/wiki/useWikiLinkActions';
+import { useCopyPageLink } from '@/hooks/wiki/useCopyPageLink';
 import { useAppNavigation } from '@/navigation/useAppNavigation';
 import type { WikiPage } from '@/services/wiki.service';
 import { combineHeadings } from '@/utils/wiki/markdownDocument';
@@ -45,7 +45,7 @@ export function WikiPageView({
   const styles = useStyles();
   const navigation = useAppNavigation();
   const editedLabel = useEditedLabel(page);
-  const { copyPageLink } = useWikiLinkActions();
+  const copyPageLink = useCopyPageLink();
   const [isShowingOriginal, setIsShowingOriginal] = useState(false);
   const [isContentsOpen, setIsContentsOpen] = useState(false);
 

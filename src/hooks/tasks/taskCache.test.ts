@@ -1,8 +1,8 @@
+import { FakeServer } from '@dev/fakeServer/FakeServer';
 import { QueryClient } from '@tanstack/react-query';
 
 import type { Task, TaskFilters } from '@/services/tasks.service';
 import { flattenPages, type PagedData } from '@/utils/pages';
-import { FakeServer } from '@dev/fakeServer/FakeServer';
 
 import { storeTask, taskKeys } from './taskCache';
 

@@ -1,9 +1,9 @@
 import { FakeServer } from '@dev/fakeServer/FakeServer';
 import { renderApp } from '@dev/testing/renderApp';
-import { screen } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
 
-async function submitWorkspaceName(name: string) {
-  const { user } = await renderApp({ server: new FakeServer({ role: null }) });
+async function submitWorkspaceName(name: string, server = new FakeServer({ role: null })) {
+  const { user } = await renderApp({ server });
   await user.paste(await screen.findByLabelText('Workspace name'), name);
   await user.press(screen.getByRole('button', { name: 'Create workspace' }));
 }
@@ -13,6 +13,17 @@ describe('Create your workspace', () => {
     await submitWorkspaceName('Fay & Co');
 
     expect(await screen.findByText('Start your first project')).toBeOnTheScreen();
+  });
+
+  it('stays in the workspace when an earlier version of the user arrives late', async () => {
+    const server = new FakeServer({ role: null });
+    const earlierUser = server.accounts.user;
+    await submitWorkspaceName('Fay & Co', server);
+    await screen.findByText('Start your first project');
+
+    await act(async () => server.socket.emitEvent('me.updated', earlierUser));
+
+    expect(screen.getByText('Start your first project')).toBeOnTheScreen();
   });
 
   it('refuses a blank name', async () => {

@@ -1,18 +1,20 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { FormErrorNotice } from '@/components/common/FormErrorNotice';
+import { FormTextField } from '@/components/common/FormTextField';
+import { ScreenIntro } from '@/components/common/ScreenIntro';
 import { AppText } from '@/components/ui/AppText';
 import { Button } from '@/components/ui/Button';
-import { FormErrorNotice } from '@/components/common/FormErrorNotice';
 import { FormScrollView } from '@/components/ui/FormScrollView';
-import { FormTextField } from '@/components/common/FormTextField';
 import { Logo } from '@/components/ui/Logo';
-import type { ReactNode } from 'react';
 import { Screen } from '@/components/ui/Screen';
-import { ScreenIntro } from '@/components/common/ScreenIntro';
-import { View } from 'react-native';
-import { useCurrentUser, useSessionActions } from '@/contexts/SessionContext';
 import { useIsOnline } from '@/contexts/ConnectionContext';
-import { useStyles } from './CreateWorkspaceScreen.styles';
-import { useTranslation } from 'react-i18next';
+import { useCurrentUser, useSessionActions } from '@/contexts/SessionContext';
 import { useWorkspaceForm } from '@/hooks/team/useWorkspaceForm';
+
+import { useStyles } from './CreateWorkspaceScreen.styles';
 
 export function CreateWorkspaceScreen(): ReactNode {
   const { t } = useTranslation(['auth', 'settings']);

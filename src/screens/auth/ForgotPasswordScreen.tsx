@@ -1,20 +1,22 @@
-import { Button } from '@/components/ui/Button';
-import { EmailField } from '@/components/common/EmailField';
-import { EmptyState } from '@/components/ui/EmptyState';
-import { FormErrorNotice } from '@/components/common/FormErrorNotice';
-import { FormScrollView } from '@/components/ui/FormScrollView';
-import { IconTile } from '@/components/ui/IconTile';
-import { type ReactNode, useState } from 'react';
-import { Screen } from '@/components/ui/Screen';
-import { ScreenHeader } from '@/components/ui/ScreenHeader';
-import { ScreenIntro } from '@/components/common/ScreenIntro';
-import type { ScreenProps } from '@/navigation/routes';
-import { useAppNavigation } from '@/navigation/useAppNavigation';
-import { usePasswordResetForm } from '@/hooks/auth/useAccountForms';
-import { useStyles } from './ForgotPasswordScreen.styles';
-import { useTranslation } from 'react-i18next';
 import KeyRound from 'lucide-react-native/icons/key-round';
 import MailCheck from 'lucide-react-native/icons/mail-check';
+import { type ReactNode, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { EmailField } from '@/components/common/EmailField';
+import { FormErrorNotice } from '@/components/common/FormErrorNotice';
+import { ScreenIntro } from '@/components/common/ScreenIntro';
+import { Button } from '@/components/ui/Button';
+import { EmptyState } from '@/components/ui/EmptyState';
+import { FormScrollView } from '@/components/ui/FormScrollView';
+import { IconTile } from '@/components/ui/IconTile';
+import { Screen } from '@/components/ui/Screen';
+import { ScreenHeader } from '@/components/ui/ScreenHeader';
+import { usePasswordResetForm } from '@/hooks/auth/useAccountForms';
+import type { ScreenProps } from '@/navigation/routes';
+import { useAppNavigation } from '@/navigation/useAppNavigation';
+
+import { useStyles } from './ForgotPasswordScreen.styles';
 
 export function ForgotPasswordScreen({ route }: ScreenProps<'ForgotPassword'>): ReactNode {
   const { t } = useTranslation('auth');

@@ -1,23 +1,24 @@
+import FolderKanban from 'lucide-react-native/icons/folder-kanban';
+import Plus from 'lucide-react-native/icons/plus';
+import Users from 'lucide-react-native/icons/users';
+import { type ReactNode, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { QueryView } from '@/components/common/QueryView';
+import { NewProjectSheet } from '@/components/projects/NewProjectSheet';
+import { ProjectList } from '@/components/projects/ProjectList';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { FloatingButton } from '@/components/ui/FloatingButton';
 import { IconButton } from '@/components/ui/IconButton';
 import { LargeTitleHeader } from '@/components/ui/LargeTitleHeader';
 import { ListSkeleton } from '@/components/ui/ListSkeleton';
-import { NewProjectSheet } from '@/components/projects/NewProjectSheet';
-import type { Project } from '@/services/projects.service';
-import { ProjectList } from '@/components/projects/ProjectList';
-import { QueryView } from '@/components/common/QueryView';
-import { type ReactNode, useState } from 'react';
 import { Screen } from '@/components/ui/Screen';
-import { useAppNavigation } from '@/navigation/useAppNavigation';
-import { useCurrentUser } from '@/contexts/SessionContext';
 import { useIsOnline } from '@/contexts/ConnectionContext';
-import { useProjects } from '@/hooks/projects/useProjects';
-import { useTranslation } from 'react-i18next';
+import { useCurrentUser } from '@/contexts/SessionContext';
 import { useVisibleRefetchInterval } from '@/hooks/common/useVisibleRefetchInterval';
-import FolderKanban from 'lucide-react-native/icons/folder-kanban';
-import Plus from 'lucide-react-native/icons/plus';
-import Users from 'lucide-react-native/icons/users';
+import { useProjects } from '@/hooks/projects/useProjects';
+import { useAppNavigation } from '@/navigation/useAppNavigation';
+import type { Project } from '@/services/projects.service';
 
 export function ProjectListScreen(): ReactNode {
   const { t } = useTranslation(['projects', 'team', 'common']);

@@ -1,14 +1,15 @@
-import { ListSkeleton } from '@/components/ui/ListSkeleton';
-import { ProjectSettingsForm } from '@/components/projects/ProjectSettingsForm';
-import { QueryView } from '@/components/common/QueryView';
 import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { QueryView } from '@/components/common/QueryView';
+import { ProjectSettingsForm } from '@/components/projects/ProjectSettingsForm';
+import { ListSkeleton } from '@/components/ui/ListSkeleton';
 import { Screen } from '@/components/ui/Screen';
 import { ScreenHeader } from '@/components/ui/ScreenHeader';
-import type { ScreenProps } from '@/navigation/routes';
 import { UnavailableState } from '@/components/ui/UnavailableState';
-import { useAppNavigation } from '@/navigation/useAppNavigation';
 import { useProject } from '@/hooks/projects/useProjects';
-import { useTranslation } from 'react-i18next';
+import type { ScreenProps } from '@/navigation/routes';
+import { useAppNavigation } from '@/navigation/useAppNavigation';
 
 export function ProjectSettingsScreen({ route }: ScreenProps<'ProjectSettings'>): ReactNode {
   const { t } = useTranslation('projects');

@@ -1,17 +1,18 @@
-import { FormErrorNotice } from '@/components/common/FormErrorNotice';
-import { FormScrollView } from '@/components/ui/FormScrollView';
-import { FormTextField } from '@/components/common/FormTextField';
-import { Notice } from '@/components/ui/Notice';
 import { type ReactNode, useEffect, useState } from 'react';
+import { useFormState } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+
+import { FormErrorNotice } from '@/components/common/FormErrorNotice';
+import { FormTextField } from '@/components/common/FormTextField';
+import { FormScrollView } from '@/components/ui/FormScrollView';
+import { Notice } from '@/components/ui/Notice';
 import { Screen } from '@/components/ui/Screen';
 import { ScreenHeader } from '@/components/ui/ScreenHeader';
-import { useAppNavigation } from '@/navigation/useAppNavigation';
-import { useDiscardGuard } from '@/hooks/common/useDiscardGuard';
+import { useToast } from '@/components/ui/ToastProvider';
 import { useIsOnline } from '@/contexts/ConnectionContext';
 import { usePasswordChangeForm } from '@/hooks/auth/useAccountForms';
-import { useToast } from '@/components/ui/ToastProvider';
-import { useTranslation } from 'react-i18next';
-import { useFormState } from 'react-hook-form';
+import { useDiscardGuard } from '@/hooks/common/useDiscardGuard';
+import { useAppNavigation } from '@/navigation/useAppNavigation';
 
 export function ChangePasswordScreen(): ReactNode {
   const { t } = useTranslation('settings');

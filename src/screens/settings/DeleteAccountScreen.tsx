@@ -1,26 +1,27 @@
-import { Button } from '@/components/ui/Button';
-import { FormErrorNotice } from '@/components/common/FormErrorNotice';
-import { FormScrollView } from '@/components/ui/FormScrollView';
-import { FormTextField } from '@/components/common/FormTextField';
-import { Icon } from '@/components/ui/Icon';
-import { IconTile } from '@/components/ui/IconTile';
-import { ListRow } from '@/components/ui/ListRow';
-import { Notice } from '@/components/ui/Notice';
-import type { ReactNode } from 'react';
-import { RowGroup } from '@/components/ui/RowGroup';
-import { Screen } from '@/components/ui/Screen';
-import { ScreenHeader } from '@/components/ui/ScreenHeader';
-import { ScreenIntro } from '@/components/common/ScreenIntro';
-import { useAccountDeletionForm } from '@/hooks/auth/useAccountForms';
-import { useAppNavigation } from '@/navigation/useAppNavigation';
-import { useCurrentUser } from '@/contexts/SessionContext';
-import { useIsOnline } from '@/contexts/ConnectionContext';
-import { useMembers } from '@/hooks/members/useMembers';
-import { useTranslation } from 'react-i18next';
 import EyeOff from 'lucide-react-native/icons/eye-off';
 import MessagesSquare from 'lucide-react-native/icons/messages-square';
 import SquareCheck from 'lucide-react-native/icons/square-check';
 import UserX from 'lucide-react-native/icons/user-x';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { FormErrorNotice } from '@/components/common/FormErrorNotice';
+import { FormTextField } from '@/components/common/FormTextField';
+import { ScreenIntro } from '@/components/common/ScreenIntro';
+import { Button } from '@/components/ui/Button';
+import { FormScrollView } from '@/components/ui/FormScrollView';
+import { Icon } from '@/components/ui/Icon';
+import { IconTile } from '@/components/ui/IconTile';
+import { ListRow } from '@/components/ui/ListRow';
+import { Notice } from '@/components/ui/Notice';
+import { RowGroup } from '@/components/ui/RowGroup';
+import { Screen } from '@/components/ui/Screen';
+import { ScreenHeader } from '@/components/ui/ScreenHeader';
+import { useIsOnline } from '@/contexts/ConnectionContext';
+import { useCurrentUser } from '@/contexts/SessionContext';
+import { useAccountDeletionForm } from '@/hooks/auth/useAccountForms';
+import { useMembers } from '@/hooks/members/useMembers';
+import { useAppNavigation } from '@/navigation/useAppNavigation';
 
 const CONSEQUENCES = [
   { key: 'profile', icon: EyeOff },

@@ -1,28 +1,30 @@
-import { AccountGroup } from '@/components/settings/AccountGroup';
-import { FormRow } from '@/components/ui/FormRow';
-import { FormScrollView } from '@/components/ui/FormScrollView';
-import { LanguageRow } from '@/components/common/LanguageRow';
-import { LargeTitleHeader } from '@/components/ui/LargeTitleHeader';
-import { NameRow } from '@/components/common/NameRow';
-import { ProfilePhotoEditor } from '@/components/attachments/ProfilePhotoEditor';
-import type { ReactNode } from 'react';
-import { RoleBadge } from '@/components/team/RoleBadge';
-import { RowGroup } from '@/components/ui/RowGroup';
-import { Screen } from '@/components/ui/Screen';
-import { ScreenIntro } from '@/components/common/ScreenIntro';
-import { ThemeRow } from '@/components/settings/ThemeRow';
-import { View } from 'react-native';
-import { useAppNavigation } from '@/navigation/useAppNavigation';
-import { useCurrentUser } from '@/contexts/SessionContext';
-import { useIsOnline } from '@/contexts/ConnectionContext';
-import { useMembers } from '@/hooks/members/useMembers';
-import { useProfileActions } from '@/hooks/settings/useProfileActions';
-import { useStyles } from './ProfileScreen.styles';
-import { useTranslation } from 'react-i18next';
 import Bell from 'lucide-react-native/icons/bell';
 import Building from 'lucide-react-native/icons/building';
 import UserRound from 'lucide-react-native/icons/user-round';
 import Users from 'lucide-react-native/icons/users';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { ProfilePhotoEditor } from '@/components/attachments/ProfilePhotoEditor';
+import { LanguageRow } from '@/components/common/LanguageRow';
+import { NameRow } from '@/components/common/NameRow';
+import { ScreenIntro } from '@/components/common/ScreenIntro';
+import { AccountGroup } from '@/components/settings/AccountGroup';
+import { ThemeRow } from '@/components/settings/ThemeRow';
+import { RoleBadge } from '@/components/team/RoleBadge';
+import { FormRow } from '@/components/ui/FormRow';
+import { FormScrollView } from '@/components/ui/FormScrollView';
+import { LargeTitleHeader } from '@/components/ui/LargeTitleHeader';
+import { RowGroup } from '@/components/ui/RowGroup';
+import { Screen } from '@/components/ui/Screen';
+import { useIsOnline } from '@/contexts/ConnectionContext';
+import { useCurrentUser } from '@/contexts/SessionContext';
+import { useMembers } from '@/hooks/members/useMembers';
+import { useProfileActions } from '@/hooks/settings/useProfileActions';
+import { useAppNavigation } from '@/navigation/useAppNavigation';
+
+import { useStyles } from './ProfileScreen.styles';
 
 export function ProfileScreen(): ReactNode {
   const { t } = useTranslation(['settings', 'team', 'common']);

@@ -1,17 +1,17 @@
+import { FakeServer } from '@dev/fakeServer/FakeServer';
+import { renderApp } from '@dev/testing/renderApp';
 import { screen } from '@testing-library/react-native';
 
 import type { Task } from '@/services/tasks.service';
 import { addCalendarDays } from '@/utils/addCalendarDays';
 import { toCalendarDate } from '@/utils/calendarDate';
-import { FakeServer } from '@dev/fakeServer/FakeServer';
-import { renderApp } from '@dev/testing/renderApp';
 
 const today = toCalendarDate(new Date());
 
 async function renderMyTasks(fields: Partial<Task>, server = new FakeServer()) {
   const projectId = server.projects.addProject().id;
   server.tasks.addTask({ projectId, assigneeIds: [server.accounts.user.id], ...fields });
-  await renderApp({ server, route: { name: 'Tabs', params: { screen: 'MyTasks' } } });
+  return renderApp({ server, route: { name: 'Tabs', params: { screen: 'MyTasks' } } });
 }
 
 describe('MyTasksScreen', () => {
@@ -40,6 +40,16 @@ describe('MyTasksScreen', () => {
     await renderMyTasks({ assigneeIds: [], creatorId: server.accounts.user.id }, server);
 
     expect(await screen.findByText('Fix login')).toBeOnTheScreen();
+  });
+
+  it('assigns a new task to the user', async () => {
+    const { user } = await renderMyTasks({});
+
+    await user.press(await screen.findByRole('button', { name: 'New task' }));
+
+    expect(
+      await screen.findByRole('button', { name: 'Assignees, Nadia Haddad' }),
+    ).toBeOnTheScreen();
   });
 
   it('leaves out a finished task', async () => {

@@ -79,7 +79,9 @@ export function MyTasksScreen(): ReactNode {
           disabled={!isOnline}
           icon={Plus}
           label={t('newTask')}
-          onPress={() => navigation.navigate('TaskEditor')}
+          onPress={() =>
+            navigation.navigate('TaskEditor', isClient ? undefined : { assigneeId: user.id })
+          }
         />
       )}
     </Screen>

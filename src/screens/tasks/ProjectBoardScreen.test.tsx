@@ -1,8 +1,8 @@
+import { FakeServer } from '@dev/fakeServer/FakeServer';
+import { getCurrentRoute, renderApp } from '@dev/testing/renderApp';
 import { act, screen, waitFor } from '@testing-library/react-native';
 
 import type { Task } from '@/services/tasks.service';
-import { FakeServer } from '@dev/fakeServer/FakeServer';
-import { getCurrentRoute, renderApp } from '@dev/testing/renderApp';
 
 async function renderBoard(taskFields: Partial<Task>[], server = new FakeServer()) {
   const project = server.projects.addProject();

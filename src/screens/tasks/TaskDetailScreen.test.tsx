@@ -1,10 +1,10 @@
+import { FakeServer } from '@dev/fakeServer/FakeServer';
+import { getCurrentRoute, renderApp } from '@dev/testing/renderApp';
 import { act, screen, waitFor } from '@testing-library/react-native';
 
 import type { Task } from '@/services/tasks.service';
 import { addCalendarDays } from '@/utils/addCalendarDays';
 import { toCalendarDate } from '@/utils/calendarDate';
-import { FakeServer } from '@dev/fakeServer/FakeServer';
-import { getCurrentRoute, renderApp } from '@dev/testing/renderApp';
 
 async function renderDetail(fields: Partial<Task> = {}, server = new FakeServer()) {
   const task = server.tasks.addTask({ projectId: server.projects.addProject().id, ...fields });
@@ -27,6 +27,16 @@ describe('TaskDetailScreen', () => {
     await user.press(await findButton('Send to review'));
 
     expect(await findButton('Mark as done')).toBeOnTheScreen();
+  });
+
+  it('opens a link in the description', async () => {
+    const server = new FakeServer();
+    const pageUrl = `crewline://wiki/${server.wiki.addPage().id}`;
+    const { user } = await renderDetail({ description: `See ${pageUrl} first.` }, server);
+
+    await user.press(screen.getByRole('link', { name: pageUrl }));
+
+    await waitFor(() => expect(getCurrentRoute()?.name).toBe('WikiPage'));
   });
 
   it('restores the status when the server refuses the change', async () => {

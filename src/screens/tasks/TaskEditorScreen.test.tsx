@@ -1,9 +1,9 @@
+import { FakeServer } from '@dev/fakeServer/FakeServer';
+import { getCurrentRoute, renderApp } from '@dev/testing/renderApp';
 import { act, screen, waitFor } from '@testing-library/react-native';
 
 import type { RootStackParams } from '@/navigation/routes';
 import type { Task } from '@/services/tasks.service';
-import { FakeServer } from '@dev/fakeServer/FakeServer';
-import { getCurrentRoute, renderApp } from '@dev/testing/renderApp';
 
 async function renderEditor(server: FakeServer, params: RootStackParams['TaskEditor']) {
   const app = await renderApp({ server, route: { name: 'TaskEditor', params } });

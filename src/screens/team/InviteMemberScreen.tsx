@@ -1,13 +1,14 @@
-import type { Invitation } from '@/services/team.service';
+import { type ReactNode, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
 import { InvitationConfirmation } from '@/components/team/InvitationConfirmation';
 import { InvitationForm } from '@/components/team/InvitationForm';
-import { type ReactNode, useState } from 'react';
 import { Screen } from '@/components/ui/Screen';
 import { ScreenHeader } from '@/components/ui/ScreenHeader';
 import { UnavailableState } from '@/components/ui/UnavailableState';
-import { useAppNavigation } from '@/navigation/useAppNavigation';
 import { useCurrentUser } from '@/contexts/SessionContext';
-import { useTranslation } from 'react-i18next';
+import { useAppNavigation } from '@/navigation/useAppNavigation';
+import type { Invitation } from '@/services/team.service';
 
 export function InviteMemberScreen(): ReactNode {
   const { t } = useTranslation(['team', 'common']);

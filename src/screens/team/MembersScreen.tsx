@@ -1,15 +1,16 @@
+import UserPlus from 'lucide-react-native/icons/user-plus';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { QueryView } from '@/components/common/QueryView';
+import { MemberDirectory } from '@/components/team/MemberDirectory';
 import { IconButton } from '@/components/ui/IconButton';
 import { ListSkeleton } from '@/components/ui/ListSkeleton';
-import { MemberDirectory } from '@/components/team/MemberDirectory';
-import { QueryView } from '@/components/common/QueryView';
-import type { ReactNode } from 'react';
 import { Screen } from '@/components/ui/Screen';
 import { ScreenHeader } from '@/components/ui/ScreenHeader';
-import { useAppNavigation } from '@/navigation/useAppNavigation';
 import { useCurrentUser } from '@/contexts/SessionContext';
 import { useMembers } from '@/hooks/members/useMembers';
-import { useTranslation } from 'react-i18next';
-import UserPlus from 'lucide-react-native/icons/user-plus';
+import { useAppNavigation } from '@/navigation/useAppNavigation';
 
 export function MembersScreen(): ReactNode {
   const { t } = useTranslation('team');

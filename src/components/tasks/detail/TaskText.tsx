@@ -3,9 +3,11 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { TranslationToggle } from '@/components/translation/TranslationToggle';
-import { AppText } from '@/components/ui/AppText';
+import { AppText, TextSpan } from '@/components/ui/AppText';
 import { Button } from '@/components/ui/Button';
+import { useOpenLink } from '@/hooks/wiki/useOpenLink';
 import type { Task } from '@/services/tasks.service';
+import { parseMessageText, type TextSegment } from '@/utils/chat/messageText';
 
 import { useStyles } from './TaskText.styles';
 
@@ -16,6 +18,7 @@ const LONG_DESCRIPTION_LENGTH = 400;
 export function TaskText({ task }: { task: Task }): ReactNode {
   const { t } = useTranslation('tasks');
   const styles = useStyles();
+  const openLink = useOpenLink();
   const [isShowingOriginal, setIsShowingOriginal] = useState(false);
   const [isExpanded, setIsExpanded] = useState(false);
 
@@ -23,6 +26,34 @@ export function TaskText({ task }: { task: Task }): ReactNode {
   const isLong =
     description.length > LONG_DESCRIPTION_LENGTH ||
     description.split('\n').length > COLLAPSED_LINE_COUNT;
+
+  function renderSegment(segment: TextSegment, index: number): ReactNode {
+    switch (segment.kind) {
+      case 'text':
+        return segment.text;
+      case 'code':
+        return (
+          <TextSpan key={index} style={styles.code}>
+            {segment.text}
+          </TextSpan>
+        );
+      case 'link':
+        return (
+          <TextSpan
+            color="brand"
+            key={index}
+            onPress={() => openLink(segment.url)}
+            role="link"
+            style={styles.link}
+          >
+            {segment.text}
+          </TextSpan>
+        );
+      case 'mention':
+        // Only messages resolve mentions, so the token stays as typed.
+        return `<@${segment.userId}>`;
+    }
+  }
 
   return (
     <View style={styles.text}>
@@ -35,7 +66,7 @@ export function TaskText({ task }: { task: Task }): ReactNode {
           numberOfLines={isLong && !isExpanded ? COLLAPSED_LINE_COUNT : undefined}
           selectable={!isLong || isExpanded}
         >
-          {description}
+          {parseMessageText(description).map(renderSegment)}
         </AppText>
       )}
       {isLong && (

@@ -10,19 +10,26 @@ import { TaskFormView } from './TaskFormView';
 
 interface NewTaskFormProps {
   projectId?: string;
+  assigneeId?: string;
   sourceMessageId?: string;
   sourceText?: string;
 }
 
 export function NewTaskForm({
   projectId = '',
+  assigneeId,
   sourceMessageId,
   sourceText = '',
 }: NewTaskFormProps): ReactNode {
   const navigation = useAppNavigation();
   const { saveTask, isUnconfirmed } = useCreateTask(sourceMessageId);
   const taskForm = useTaskForm({
-    initialValues: { ...EMPTY_TASK_FORM, ...splitMessageText(sourceText), projectId },
+    initialValues: {
+      ...EMPTY_TASK_FORM,
+      ...splitMessageText(sourceText),
+      projectId,
+      assigneeIds: assigneeId ? [assigneeId] : [],
+    },
     saveTask,
     onSaved: ({ id }) => navigation.replace('TaskDetail', { taskId: id }),
   });

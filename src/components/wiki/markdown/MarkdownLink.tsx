@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 
 import { TextSpan } from '@/components/ui/AppText';
-import { useWikiLinkActions } from '@/hooks/wiki/useWikiLinkActions';
+import { useOpenLink } from '@/hooks/wiki/useOpenLink';
 import { getNodeText } from '@/utils/wiki/markdownNodes';
 import { getLinkedTaskId, isOpenableUrl } from '@/utils/wiki/wikiUrls';
 
@@ -12,7 +12,7 @@ import { TaskLink } from './TaskLink';
 /** A link, or an image shown as a link to its file. */
 export function MarkdownLink({ node, parents, children }: NodeProps): ReactNode {
   const styles = useStyles();
-  const { openLink } = useWikiLinkActions();
+  const openLink = useOpenLink();
   const url = String(node.attributes.href ?? node.attributes.src);
   const label = getNodeText(node);
   const taskId = getLinkedTaskId(url);
