@@ -64,7 +64,7 @@ export function WikiListScreen(): ReactNode {
           )
         }
       </QueryView>
-      {createPage && !!query.data?.length && (
+      {createPage && (
         <FloatingButton icon={Plus} label={t('editor.newTitle')} onPress={createPage} />
       )}
     </Screen>
