@@ -88,7 +88,10 @@ class PreviewBuilder:
             display_text=truncate_text(self.display_texts.get_text(message, viewer).text),
             mentions=message.mentions,
             attachment_ids=message.attachment_ids,
-            attachments=[self.attachments[key] for key in message.attachment_ids],
+            # A message deleted between the two queries has lost its files.
+            attachments=[
+                self.attachments[key] for key in message.attachment_ids if key in self.attachments
+            ],
             activity=message.activity,
             created_at=message.created_at,
             updated_at=message.updated_at,

@@ -190,7 +190,7 @@ describe('notes', () => {
 
     await chat.open();
 
-    expect(await screen.findByText(/no longer in the workspace/)).toBeOnTheScreen();
+    expect(await screen.findByText(/chat was closed/)).toBeOnTheScreen();
     expect(screen.queryByLabelText('Message')).not.toBeOnTheScreen();
   });
 

@@ -55,11 +55,12 @@ export function Composer({
   const uploads = useAttachmentUploads();
   useDiscardGuard(uploads.items.length > 0);
 
-  if (!conversation.canPost) {
-    return <ReadOnlyNote icon={Archive} text={t('composer.archived')} />;
-  }
-  if (partner?.isActive === false) {
-    return <ReadOnlyNote icon={UserX} text={t('composer.partnerRemoved')} />;
+  if (!conversation.canPost || partner?.isActive === false) {
+    return conversation.kind === 'direct' ? (
+      <ReadOnlyNote icon={UserX} text={t('errors.chat_closed')} />
+    ) : (
+      <ReadOnlyNote icon={Archive} text={t('composer.archived')} />
+    );
   }
   return (
     <View style={styles.composer}>
