@@ -60,7 +60,16 @@ function getLayersAbove(layer) {
 }
 
 module.exports = defineConfig([
-  globalIgnores(['**/.expo', '**/dist', '.cache', 'android', 'ios', 'server', '**/*.generated.ts']),
+  globalIgnores([
+    'test-results',
+    '**/.expo',
+    '**/dist',
+    '.cache',
+    'android',
+    'ios',
+    'server',
+    '**/*.generated.ts',
+  ]),
   expoConfig,
   {
     // The compiler already reports these, and each rule parses every imported package.
