@@ -1,5 +1,6 @@
 """The API process: `uvicorn --factory crewline.main:create_app`."""
 
+import gc
 from collections.abc import AsyncIterator
 from contextlib import asynccontextmanager
 from importlib.metadata import version
@@ -77,6 +78,8 @@ def create_app() -> ASGIApp:
 
     @asynccontextmanager
     async def run_socket_server(api: FastAPI) -> AsyncIterator[None]:
+        # Full garbage collections would otherwise scan every imported module, pausing requests.
+        gc.freeze()
         socket_server.start_listening()
         yield
         await socket_server.server.shutdown()

@@ -1,5 +1,6 @@
 """Who sees a conversation and its messages."""
 
+from collections.abc import Mapping
 from uuid import UUID
 
 from sqlalchemy import and_, bindparam, case, exists, select
@@ -13,6 +14,9 @@ from crewline.models.conversation import Conversation, ConversationKind, Convers
 from crewline.models.message import Message
 from crewline.models.task import Task
 from crewline.models.workspace import Membership
+
+# Each viewer of a conversation, and whether they are a member; a task thread has other viewers too.
+Viewers = Mapping[Actor, bool]
 
 IS_CONVERSATION_MEMBER = (
     exists()
@@ -83,7 +87,6 @@ def load_message(session: Session, actor: Actor, message_id: UUID) -> tuple[Mess
 
 
 def list_conversation_viewers(session: Session, conversation_id: UUID) -> dict[Actor, bool]:
-    """Map each viewer to whether they are a member; a task thread also has other viewers."""
     rows = session.execute(CONVERSATION_VIEWERS_STATEMENT, {"conversation_id": conversation_id})
     return {Actor(*actor_values): is_member for *actor_values, is_member in rows}
 

@@ -1,7 +1,9 @@
 from collections.abc import Collection
+from functools import lru_cache
+from typing import Any
 from uuid import UUID
 
-from sqlalchemy import and_, bindparam, func, select
+from sqlalchemy import Select, and_, any_, bindparam, func, select
 from sqlalchemy.orm import Session
 
 from crewline.authorization.actor import Actor
@@ -67,12 +69,22 @@ VIEWER_ROWS_STATEMENT = (
     .join(User, User.id == Membership.user_id)
     .where(Conversation.id == bindparam("conversation_id"))
 )
+CHOSEN_VIEWER_ROWS_STATEMENT = VIEWER_ROWS_STATEMENT.where(
+    Membership.user_id == any_(bindparam("user_ids"))
+)
 
-INBOX_ROWS = CONVERSATION_ROWS.where(ConversationMember.user_id == bindparam("user_id"))
-INBOX_STATEMENTS = {
-    InboxFilter.ALL: INBOX_ROWS,
-    InboxFilter.TASKS: INBOX_ROWS.where(Conversation.kind == ConversationKind.TASK),
-    InboxFilter.CHATS: INBOX_ROWS.where(Conversation.kind != ConversationKind.TASK),
+# Narrows an Inbox to one page before its rows are built. `CONVERSATION_ROWS` still checks access.
+INBOX_IDS = (
+    select(Conversation.id)
+    .join(ConversationMember, ConversationMember.conversation_id == Conversation.id)
+    .outerjoin(Task, Task.id == Conversation.task_id)
+    .where(ConversationMember.user_id == bindparam("user_id"), Task.deleted_at.is_(None))
+    .correlate(None)
+)
+INBOX_ID_STATEMENTS = {
+    InboxFilter.ALL: INBOX_IDS,
+    InboxFilter.TASKS: INBOX_IDS.where(Conversation.kind == ConversationKind.TASK),
+    InboxFilter.CHATS: INBOX_IDS.where(Conversation.kind != ConversationKind.TASK),
 }
 INBOX_SORT_COLUMNS = (ConversationMember.is_pinned, Conversation.last_message_at, Conversation.id)
 
@@ -89,13 +101,22 @@ UNREAD_CONVERSATIONS_STATEMENT = (
 )
 
 
+@lru_cache
+def build_inbox_statement(inbox_filter: InboxFilter, page: PageRequest) -> Select[*tuple[Any, ...]]:
+    """Cached, because SQLAlchemy takes a millisecond to identify a new statement of this size."""
+    page_ids = apply_keyset(
+        INBOX_ID_STATEMENTS[inbox_filter], INBOX_SORT_COLUMNS, page, descending=True
+    )
+    return CONVERSATION_ROWS.where(
+        Membership.user_id == bindparam("user_id"),
+        Conversation.id == any_(func.array(page_ids.scalar_subquery())),
+    ).order_by(*(column.desc() for column in INBOX_SORT_COLUMNS))
+
+
 def list_conversations(
     session: Session, actor: Actor, inbox_filter: InboxFilter, page: PageRequest
 ) -> Page[ConversationRead]:
-    statement = apply_keyset(
-        INBOX_STATEMENTS[inbox_filter], INBOX_SORT_COLUMNS, page, descending=True
-    )
-    rows = session.execute(statement, {"user_id": actor.user_id})
+    rows = session.execute(build_inbox_statement(inbox_filter, page), {"user_id": actor.user_id})
     conversations = build_conversations(session, [(actor, row) for row in rows])
     return build_page(conversations, page, lambda row: (row.is_pinned, row.last_message_at, row.id))
 
@@ -112,10 +133,9 @@ def get_conversation_by_viewer(
     session: Session, conversation_id: UUID, user_ids: Collection[UUID] | None
 ) -> dict[UUID, ConversationRead]:
     """Map user ids to that user's row. `user_ids=None` selects every viewer."""
-    statement = VIEWER_ROWS_STATEMENT
-    if user_ids is not None:
-        statement = statement.where(Membership.user_id.in_(user_ids))
-    rows = session.execute(statement, {"conversation_id": conversation_id}).all()
+    statement = VIEWER_ROWS_STATEMENT if user_ids is None else CHOSEN_VIEWER_ROWS_STATEMENT
+    parameters = {"conversation_id": conversation_id, "user_ids": list(user_ids or ())}
+    rows = session.execute(statement, parameters).all()
     viewer_rows = [
         (Actor(row.user_id, row.workspace_id, row.role, row.read_language), row) for row in rows
     ]

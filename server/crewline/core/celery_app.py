@@ -1,5 +1,7 @@
 """The Celery application. Services enqueue jobs by name and never import them."""
 
+from concurrent.futures import ThreadPoolExecutor
+
 import structlog
 from celery import Celery
 from kombu.exceptions import OperationalError
@@ -13,6 +15,9 @@ logger = structlog.get_logger(__name__)
 
 celery_app = Celery("crewline")
 celery_app.config_from_object("crewline.core.celery_config")
+
+# Sending a job takes about a millisecond, which the response need not wait for.
+job_sender = ThreadPoolExecutor(max_workers=1, thread_name_prefix="job-sender")
 
 
 def enqueue_job(
@@ -31,5 +36,8 @@ def enqueue_job(
             )
         except (OperationalError, RedisError):
             logger.warning("job_not_enqueued", job_name=job_name)
+        except Exception:
+            # Nothing reads the executor's future, which would hide the error.
+            logger.exception("job_not_enqueued", job_name=job_name)
 
-    run_after_commit(session, send_job)
+    run_after_commit(session, lambda: job_sender.submit(send_job))

@@ -42,7 +42,7 @@ def begin_transaction() -> Iterator[Session]:
     Open the transaction inside the route function. A connection held across FastAPI
     dependencies waits for a second worker thread and exhausts the pool under load.
     """
-    callbacks: list[Callable[[], None]] = []
+    callbacks: list[Callable[[], object]] = []
     session = Session(get_engine(), expire_on_commit=False, info={AFTER_COMMIT_KEY: callbacks})
     with session, session.begin():
         yield session
@@ -50,5 +50,5 @@ def begin_transaction() -> Iterator[Session]:
         callback()
 
 
-def run_after_commit(session: Session, callback: Callable[[], None]) -> None:
+def run_after_commit(session: Session, callback: Callable[[], object]) -> None:
     session.info[AFTER_COMMIT_KEY].append(callback)

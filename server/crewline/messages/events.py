@@ -1,12 +1,12 @@
 from collections import defaultdict
-from collections.abc import Collection, Mapping, Sequence
+from collections.abc import Collection, Sequence
 from uuid import UUID
 
 from sqlalchemy import select
 from sqlalchemy.orm import Session
 
 from crewline.authorization.actor import Actor
-from crewline.authorization.conversations import list_conversation_viewers
+from crewline.authorization.conversations import Viewers, list_conversation_viewers
 from crewline.core.errors import NotFoundError
 from crewline.messages.queries import MessageBuilder
 from crewline.messages.schemas import MessageRead, ReactionChange, TypingNotice, TypingRequest
@@ -19,9 +19,6 @@ MESSAGE_CREATED = define_server_event("message.created", MessageRead)
 MESSAGE_UPDATED = define_server_event("message.updated", MessageRead)
 REACTION_CHANGED = define_server_event("reaction.changed", ReactionChange)
 TYPING_STARTED = define_server_event("typing.started", TypingNotice)
-
-# Each viewer of a conversation, and whether they are a member.
-Viewers = Mapping[Actor, bool]
 
 
 def list_rooms(conversation_id: UUID, viewers: Viewers) -> list[str]:

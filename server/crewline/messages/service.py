@@ -7,7 +7,11 @@ from sqlalchemy.orm import Session
 
 from crewline.attachments.service import attach_to_message, delete_attachments
 from crewline.authorization.actor import Actor, require_permission
-from crewline.authorization.conversations import list_conversation_viewers, load_conversation
+from crewline.authorization.conversations import (
+    Viewers,
+    list_conversation_viewers,
+    load_conversation,
+)
 from crewline.conversations.events import publish_conversation
 from crewline.conversations.membership import add_members
 from crewline.core.clock import get_current_time
@@ -76,13 +80,12 @@ def send_message(
 
 
 def add_activity_entry(
-    session: Session, actor: Actor, conversation: Conversation, activity: Activity
+    session: Session, actor: Actor, conversation: Conversation, viewers: Viewers, activity: Activity
 ) -> None:
     """Record a change of the task in its thread. The caller holds the conversation lock."""
     message = Message(author_id=actor.user_id, activity=activity.model_dump(mode="json"))
     set_text(message, "", actor.read_language, [])
     append_message(session, conversation, message)
-    viewers = list_conversation_viewers(session, conversation.id)
     publish_messages(session, MESSAGE_CREATED, [message], viewers)
 
 

@@ -6,6 +6,7 @@ from uuid import UUID
 from sqlalchemy.orm import Session
 
 from crewline.authorization.actor import Actor, require_permission
+from crewline.authorization.conversations import list_conversation_viewers
 from crewline.authorization.tasks import can_edit_task, load_task
 from crewline.core.clock import get_current_time
 from crewline.core.errors import InvalidFieldError, NotFoundError
@@ -31,7 +32,8 @@ def edit_checklist(
     edit_items(items)
     task.checklist = [item.model_dump(mode="json") for item in items.values()]
     task.updated_at = get_current_time()
-    return publish_change(session, actor, task, thread)
+    viewers = list_conversation_viewers(session, thread.id)
+    return publish_change(session, actor, task, thread, viewers)
 
 
 def add_item(session: Session, actor: Actor, task_id: UUID, body: ChecklistItemCreate) -> TaskRead:

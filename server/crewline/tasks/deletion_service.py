@@ -5,6 +5,7 @@ from sqlalchemy import delete
 from sqlalchemy.orm import Session
 
 from crewline.authorization.actor import Actor, require_permission
+from crewline.authorization.conversations import list_conversation_viewers
 from crewline.authorization.tasks import (
     can_delete_tasks,
     list_task_viewers,
@@ -45,7 +46,8 @@ def restore_task(session: Session, actor: Actor, task_id: UUID) -> TaskRead:
     remove_members_without_access(session, ConversationMember.conversation_id == thread.id)
     publish_conversation(session, thread.id)
     publish_task_access_change(session, task)
-    return publish_change(session, actor, task, thread)
+    viewers = list_conversation_viewers(session, thread.id)
+    return publish_change(session, actor, task, thread, viewers)
 
 
 def purge_deleted_tasks(session: Session) -> None:

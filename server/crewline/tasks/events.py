@@ -1,11 +1,11 @@
 from collections import defaultdict
-from collections.abc import Collection, Hashable, Mapping
+from collections.abc import Collection, Hashable
 from uuid import UUID
 
 from sqlalchemy.orm import Session
 
 from crewline.authorization.actor import Actor
-from crewline.authorization.conversations import list_conversation_viewers
+from crewline.authorization.conversations import Viewers, list_conversation_viewers
 from crewline.models.conversation import Conversation
 from crewline.models.task import Task
 from crewline.realtime.event_types import define_server_event
@@ -35,7 +35,7 @@ def list_rooms(
 def publish_task_row(
     session: Session,
     row: TaskRow,
-    viewers: Mapping[Actor, bool],
+    viewers: Viewers,
     previous_assignee_ids: Collection[UUID] = (),
 ) -> dict[UUID, TaskRead]:
     """`viewers` maps each recipient to whether they follow. Return the payloads by user id."""
@@ -80,9 +80,7 @@ def publish_task_removal(
     publish_event(session, TASK_REMOVED, payload, [get_user_room(user_id) for user_id in user_ids])
 
 
-def publish_comment_count(
-    session: Session, conversation: Conversation, viewers: Mapping[Actor, bool]
-) -> None:
+def publish_comment_count(session: Session, conversation: Conversation, viewers: Viewers) -> None:
     """`viewers` maps each recipient to whether they follow, which a comment can change."""
     task_id, project_id = conversation.task_id, conversation.project_id
     if task_id is None or project_id is None:

@@ -9,7 +9,7 @@ from sqlalchemy.orm import Session
 
 from crewline.attachments.service import set_task_attachments
 from crewline.authorization.actor import Actor, require_permission
-from crewline.authorization.conversations import load_message
+from crewline.authorization.conversations import list_conversation_viewers, load_message
 from crewline.authorization.projects import (
     list_project_viewers,
     load_project,
@@ -33,6 +33,7 @@ from crewline.messages.activity_schemas import AssigneesActivity, DueDateActivit
 from crewline.messages.service import add_activity_entry
 from crewline.models.conversation import Conversation, ConversationMember
 from crewline.models.task import Task, TaskStatus
+from crewline.models.translation import SourceKind
 from crewline.notifications.service import (
     notify_assignment,
     notify_client_task,
@@ -43,7 +44,7 @@ from crewline.tasks.queries import get_task
 from crewline.tasks.schemas import TaskCreate, TaskRead, TaskUpdate
 from crewline.tasks.transitions import STATUS_TRANSITIONS
 from crewline.tasks.writing import lock_thread, lock_writable_thread, publish_change
-from crewline.translation.service import record_text_change
+from crewline.translation.service import queue_text_change, record_text_change
 from crewline.wiki.events import publish_task_access_change
 from crewline.wiki.service import set_task_links
 
@@ -70,13 +71,14 @@ def create_task(session: Session, actor: Actor, body: TaskCreate) -> TaskRead:
     thread = create_task_thread(session, task)
     follower_ids = {actor.user_id, *task.assignee_ids}
     add_members(session, thread, follower_ids)
-    record_text_change(session, task)
-    response = publish_change(session, actor, task, thread)
+    queue_text_change(session, SourceKind.TASK, task.id)
+    viewers = list_conversation_viewers(session, thread.id)
+    response = publish_change(session, actor, task, thread, viewers)
     publish_conversation(session, thread.id, follower_ids)
     if actor.is_client:
-        notify_client_task(session, actor, task)
-    elif task.assignee_ids:
-        notify_assignment(session, actor, task, task.assignee_ids)
+        notify_client_task(session, actor, thread.id, viewers)
+    else:
+        notify_assignment(session, actor, thread.id, task.assignee_ids)
     return response
 
 
@@ -150,16 +152,16 @@ def update_task(session: Session, actor: Actor, task_id: UUID, body: TaskUpdate)
         record_text_change(session, task)
     if set(task.assignee_ids) != set(previous_assignee_ids):
         record_reassignment(session, actor, task, thread, previous_assignee_ids)
+    viewers = list_conversation_viewers(session, thread.id)
     if "due_date" in changes:
-        add_activity_entry(session, actor, thread, DueDateActivity(due_date=task.due_date))
+        add_activity_entry(session, actor, thread, viewers, DueDateActivity(due_date=task.due_date))
     if "status" in changes:
-        add_activity_entry(session, actor, thread, StatusActivity(status=task.status))
+        add_activity_entry(session, actor, thread, viewers, StatusActivity(status=task.status))
 
-    response = publish_change(session, actor, task, thread, previous_assignee_ids)
-    if added_assignee_ids:
-        notify_assignment(session, actor, task, added_assignee_ids)
+    response = publish_change(session, actor, task, thread, viewers, previous_assignee_ids)
+    notify_assignment(session, actor, thread.id, added_assignee_ids)
     if "status" in changes:
-        notify_status_change(session, actor, task, thread)
+        notify_status_change(session, actor, thread.id, viewers, task.status)
     return response
 
 
@@ -199,7 +201,8 @@ def record_reassignment(
         publish_task_removal(session, task, thread.id, set(removed_ids) - viewer_ids)
     add_members(session, thread, added_ids)
     activity = AssigneesActivity(added_ids=added_ids, removed_ids=removed_ids)
-    add_activity_entry(session, actor, thread, activity)
+    viewers = list_conversation_viewers(session, thread.id)
+    add_activity_entry(session, actor, thread, viewers, activity)
     publish_conversation(session, thread.id)
     publish_task_access_change(session, task)
 
@@ -222,5 +225,6 @@ def clear_assignments(
         if task.status is not TaskStatus.DONE:
             thread, _ = lock_thread(session, task)
             activity = AssigneesActivity(added_ids=[], removed_ids=[user_id])
-            add_activity_entry(session, actor, thread, activity)
+            viewers = list_conversation_viewers(session, thread.id)
+            add_activity_entry(session, actor, thread, viewers, activity)
         publish_task(session, task.id)

@@ -7,7 +7,7 @@ from sqlalchemy import bindparam, select
 from sqlalchemy.orm import Session
 
 from crewline.authorization.actor import Actor
-from crewline.authorization.conversations import list_conversation_viewers
+from crewline.authorization.conversations import Viewers
 from crewline.authorization.projects import require_active_project
 from crewline.core.errors import NotFoundError
 from crewline.models.conversation import Conversation
@@ -42,11 +42,11 @@ def publish_change(
     actor: Actor,
     task: Task,
     thread: Conversation,
+    viewers: Viewers,
     previous_assignee_ids: Collection[UUID] = (),
 ) -> TaskRead:
-    """Send `task` to its viewers, and return it as `actor` reads it."""
+    """Send `task` to `viewers`, and return it as `actor` reads it."""
     row = TaskRow(task, thread.id, thread.message_count, is_archived=False)
-    viewers = list_conversation_viewers(session, thread.id)
     payloads = publish_task_row(session, row, viewers, previous_assignee_ids)
     if actor.user_id not in payloads:
         # `actor` was removed from the project during this transaction.

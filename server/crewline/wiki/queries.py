@@ -4,7 +4,7 @@ from collections import defaultdict
 from collections.abc import Collection, Mapping
 from uuid import UUID
 
-from sqlalchemy import bindparam, select
+from sqlalchemy import any_, bindparam, select
 from sqlalchemy.orm import Session
 
 from crewline.authorization.wiki import IS_ATTACHED_LINK
@@ -24,7 +24,7 @@ TASK_LINKS_STATEMENT = (
         WikiPage.original_language,
     )
     .join(WikiPage, WikiPage.id == WikiTaskLink.page_id)
-    .where(WikiTaskLink.task_id.in_(bindparam("task_ids", expanding=True)), IS_ATTACHED_LINK)
+    .where(WikiTaskLink.task_id == any_(bindparam("task_ids")), IS_ATTACHED_LINK)
     .order_by(WikiTaskLink.position)
 )
 

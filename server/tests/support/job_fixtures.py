@@ -1,10 +1,15 @@
 import pytest
 
-from crewline.core.celery_app import celery_app
+from crewline.core.celery_app import celery_app, job_sender
 from crewline.core.redis import build_redis_key, get_redis
 
 
+def wait_for_job_sender():
+    job_sender.submit(lambda: None).result()
+
+
 def count_jobs():
+    wait_for_job_sender()
     return get_redis().llen(build_redis_key("jobs:celery"))
 
 

@@ -16,6 +16,7 @@ from dev import environment
 from dev.databases import delete_redis_keys, generate_database_url, use_temporary_database
 from dev.loopback import find_free_port, serve_in_thread
 from dev.stand_ins.smtp import FakeSmtpServer
+from tests.support.job_fixtures import wait_for_job_sender
 
 
 def pytest_configure():
@@ -41,6 +42,7 @@ def server_url():
 def reset_server_state(server_url, override_settings, tmp_path):
     override_settings(storage_directory=tmp_path / "storage")
     yield
+    wait_for_job_sender()
     with get_engine().begin() as connection:
         for table in reversed(load_metadata().sorted_tables):
             connection.execute(table.delete())
