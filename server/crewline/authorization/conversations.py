@@ -3,7 +3,7 @@
 from collections.abc import Mapping
 from uuid import UUID
 
-from sqlalchemy import and_, bindparam, case, exists, select
+from sqlalchemy import and_, bindparam, case, exists, or_, select
 from sqlalchemy.orm import Session
 
 from crewline.authorization.actor import ACTORS_STATEMENT, Actor
@@ -27,6 +27,11 @@ IS_CONVERSATION_MEMBER = (
     .correlate_except(ConversationMember)
 )
 
+# An owner can accept the invitation of a removed member, so rejoining must restore no private chat.
+HAS_JOINED_BEFORE_CLOSING = or_(
+    Conversation.closed_at.is_(None), Membership.joined_at < Conversation.closed_at
+)
+
 CONVERSATION_ACCESS = and_(
     Membership.workspace_id == Conversation.workspace_id,
     IS_ACTIVE_MEMBER,
@@ -39,7 +44,7 @@ CONVERSATION_ACCESS = and_(
             Conversation.kind == ConversationKind.PROJECT,
             and_(IS_STAFF, match_project_member(Conversation.project_id)),
         ),
-        else_=IS_CONVERSATION_MEMBER,
+        else_=and_(IS_CONVERSATION_MEMBER, HAS_JOINED_BEFORE_CLOSING),
     ),
 )
 

@@ -80,7 +80,7 @@ class ConversationBuilder:
             is_pinned=bool(row.is_pinned),
             is_muted=bool(row.is_muted),
             is_visible_to_client=row.is_visible_to_client,
-            can_post=not row.is_archived,
+            can_post=not row.is_archived and row.closed_at is None,
             can_manage=can_manage_group(viewer, row.kind, row.creator_id),
         )
 

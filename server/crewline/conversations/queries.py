@@ -36,6 +36,7 @@ CONVERSATION_ROWS = (
         Conversation.creator_id,
         Conversation.task_id,
         Conversation.project_id,
+        Conversation.closed_at,
         Conversation.last_message_at,
         Conversation.last_sequence_number,
         ConversationMember.last_read_sequence_number,

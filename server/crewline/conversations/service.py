@@ -95,6 +95,16 @@ def synchronize_user_conversations(
         events.publish_conversation(session, chat_id)
 
 
+def close_direct_chats(session: Session, user_id: UUID) -> None:
+    """Make the chats of a removed member read-only. If they rejoin, each pair starts a new one."""
+    chat_ids = select(ConversationMember.conversation_id).filter_by(user_id=user_id)
+    session.execute(
+        update(Conversation)
+        .where(Conversation.id.in_(chat_ids), Conversation.direct_key.is_not(None))
+        .values(closed_at=get_current_time(), direct_key=None)
+    )
+
+
 def mark_read(
     session: Session, actor: Actor, conversation_id: UUID, sequence_number: int
 ) -> ConversationRead:

@@ -14,6 +14,10 @@ from crewline.models.project import Project
 
 
 def require_writable(session: Session, conversation: Conversation) -> None:
+    if conversation.closed_at:
+        raise ConflictError(
+            "chat_closed", f"Conversation {conversation.id} is closed and read-only"
+        )
     if conversation.project_id:
         require_active_project(session.get_one(Project, conversation.project_id))
 

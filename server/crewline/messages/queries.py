@@ -63,7 +63,9 @@ class MessageBuilder:
             translation_status=localized_text.status,
             mentions=message.mentions,
             attachment_ids=message.attachment_ids,
-            attachments=[self.attachments[key] for key in message.attachment_ids],
+            attachments=[
+                self.attachments[key] for key in message.attachment_ids if key in self.attachments
+            ],
             activity=message.activity,
             reactions=self.reactions.get(message.id, []),
             reply_count=message.reply_count,

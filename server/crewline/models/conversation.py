@@ -1,3 +1,4 @@
+from datetime import datetime
 from enum import StrEnum
 from uuid import UUID
 
@@ -29,6 +30,8 @@ class Conversation(Base):
     creator_id: Mapped[UUID | None] = mapped_column(ForeignKey("users.id"))
     # The two sorted user ids of a direct chat, which makes the pair unique.
     direct_key: Mapped[str | None] = mapped_column(unique=True)
+    # When a member of this direct chat left the workspace. A closed chat has no `direct_key`.
+    closed_at: Mapped[datetime | None]
     last_sequence_number: Mapped[int] = mapped_column(default=0)
     last_message_at: Mapped[Timestamp]
     # Messages and replies that are not deleted, without activity entries.

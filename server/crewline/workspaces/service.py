@@ -11,6 +11,7 @@ from crewline.accounts.service import anonymize_account, deactivate_account
 from crewline.authorization.actor import Actor, find_actor, require_permission
 from crewline.authorization.people import list_person_viewers
 from crewline.authorization.workspaces import load_colleague, lock_actor
+from crewline.conversations.service import close_direct_chats
 from crewline.core.clock import get_current_time
 from crewline.core.errors import ConflictError
 from crewline.models.account import User
@@ -81,13 +82,9 @@ def change_role(session: Session, actor: Actor, user_id: UUID, role: Role) -> Me
     )
     publish_member(session, user_id)
     publish_projects(session, previous_project_ids | list_project_ids(session, user_id))
-    resync_clients(session, previous_viewers)
+    # A client may no longer see the changed person, and then receives no `member.updated`.
+    publish_resync(session, [viewer.user_id for viewer in previous_viewers if viewer.is_client])
     return get_member(session, actor, user_id)
-
-
-def resync_clients(session: Session, viewers: list[Actor]) -> None:
-    """A client may no longer see the changed person, and then receives no `member.updated`."""
-    publish_resync(session, [viewer.user_id for viewer in viewers if viewer.is_client])
 
 
 def end_membership(session: Session, actor: Actor, member: Actor) -> None:
@@ -99,8 +96,9 @@ def end_membership(session: Session, actor: Actor, member: Actor) -> None:
     session.execute(delete(ProjectMember).filter_by(user_id=member.user_id))
 
     apply_access_change(session, actor, member.user_id, previous_project_ids, leave_groups=True)
+    close_direct_chats(session, member.user_id)
     publish_projects(session, previous_project_ids)
-    resync_clients(session, previous_viewers)
+    publish_resync(session, [viewer.user_id for viewer in previous_viewers])
 
 
 def remove_member(session: Session, actor: Actor, user_id: UUID) -> None:
