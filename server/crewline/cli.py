@@ -41,6 +41,8 @@ def serve_api(
         workers=workers,
         log_config=None,
         access_log=False,
+        # Compression costs memory per socket and time per recipient, and events are small.
+        ws_per_message_deflate=False,
         timeout_graceful_shutdown=10,
     )
 

@@ -7,6 +7,7 @@ from importlib.metadata import version
 from typing import Any
 
 import socketio
+from anyio.to_thread import current_default_thread_limiter
 from fastapi import FastAPI
 from starlette.types import ASGIApp, Lifespan
 
@@ -29,6 +30,10 @@ from crewline.search.router import router as search_router
 from crewline.tasks.router import router as tasks_router
 from crewline.wiki.router import router as wiki_router
 from crewline.workspaces.router import router as workspaces_router
+
+# Route threads compete with the event loop for the interpreter lock. With AnyIO's default of 40,
+# requests under load starve the loop, and socket events queue up behind them.
+ROUTE_THREAD_COUNT = 4
 
 # Routes are matched in order, so the most requested ones come first.
 ROUTERS = (
@@ -80,6 +85,7 @@ def create_app() -> ASGIApp:
     async def run_socket_server(api: FastAPI) -> AsyncIterator[None]:
         # Full garbage collections would otherwise scan every imported module, pausing requests.
         gc.freeze()
+        current_default_thread_limiter().total_tokens = ROUTE_THREAD_COUNT
         socket_server.start_listening()
         yield
         await socket_server.server.shutdown()

@@ -10,7 +10,7 @@ from typing import Annotated, Any, Generic, TypeVar
 from fastapi import Depends, Query
 from pydantic import TypeAdapter
 from pydantic_core import to_json
-from sqlalchemy import ColumnElement, Select, tuple_
+from sqlalchemy import ColumnElement, Select, literal, tuple_
 from sqlalchemy.orm import QueryableAttribute
 
 from crewline.core.errors import InvalidFieldError
@@ -76,8 +76,9 @@ def apply_keyset(
         sort_key, cursor_key = tuple_(*sort_columns), decode_cursor(page.cursor, value_types)
         statement = statement.where(sort_key < cursor_key if descending else sort_key > cursor_key)
     ordering = [column.desc() if descending else column.asc() for column in sort_columns]
-    # The extra row tells `build_page` that another page follows.
-    return statement.order_by(*ordering).limit(page.limit + 1)
+    # The extra row tells `build_page` that another page follows. The limit is written into the
+    # SQL, because PostgreSQL plans a statement with a bound limit again on every execution.
+    return statement.order_by(*ordering).limit(literal(page.limit + 1, literal_execute=True))
 
 
 def build_page(

@@ -7,8 +7,8 @@ from uuid import UUID
 from sqlalchemy import RowMapping, any_, bindparam, select
 from sqlalchemy.orm import Session
 
+from crewline.accounts.queries import get_display_names
 from crewline.messages.mentions import remove_mentions, render_mentions
-from crewline.models.account import User
 from crewline.models.translation import SourceField, Translation, TranslationStatus
 from crewline.search.highlights import Highlighter
 from crewline.search.schemas import SearchKind, SearchResult, TextSegment
@@ -24,7 +24,6 @@ TRANSLATIONS_STATEMENT = select(Translation.row_id, Translation.field, Translati
     Translation.language == bindparam("language"),
     Translation.status == TranslationStatus.TRANSLATED,
 )
-NAMES_STATEMENT = select(User.id, User.display_name).where(User.id == any_(bindparam("user_ids")))
 
 Translations = dict[tuple[UUID, SourceField], str]
 
@@ -51,10 +50,7 @@ def load_translations(session: Session, matches: Sequence[Match], language: str)
 
 def load_mentioned_names(session: Session, matches: Sequence[Match]) -> dict[UUID, str]:
     user_ids = {user_id for match in matches for user_id in match.row.get("mentions", ())}
-    if not user_ids:
-        return {}
-    rows = session.execute(NAMES_STATEMENT, {"user_ids": list(user_ids)})
-    return {row.id: row.display_name for row in rows}
+    return get_display_names(session, user_ids)
 
 
 def select_version(highlighter: Highlighter, original: str, translation: str | None) -> str:

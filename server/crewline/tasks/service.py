@@ -207,15 +207,11 @@ def record_reassignment(
     publish_task_access_change(session, task)
 
 
-def clear_assignments(
-    session: Session, actor: Actor, user_id: UUID, project_id: UUID | None = None
-) -> None:
-    """Unassign `user_id` in one project or in all. The caller has revoked the user's access."""
+def clear_assignments(session: Session, actor: Actor, user_id: UUID, project_id: UUID) -> None:
+    """Unassign `user_id` in one project. The caller has revoked the user's access."""
     statement = select(Task).where(
-        Task.workspace_id == actor.workspace_id, Task.assignee_ids.contains([user_id])
+        Task.project_id == project_id, Task.assignee_ids.contains([user_id])
     )
-    if project_id:
-        statement = statement.where(Task.project_id == project_id)
     for task in session.scalars(statement.order_by(Task.id).with_for_update(key_share=True)).all():
         task.assignee_ids = [other_id for other_id in task.assignee_ids if other_id != user_id]
         task.updated_at = get_current_time()

@@ -3,11 +3,11 @@ from datetime import timedelta
 from http import HTTPStatus
 
 from crewline.core.database import begin_transaction
-from crewline.core.redis import build_redis_key, get_redis
 from crewline.models.notification import NotificationChannel
 from crewline.notifications import jobs, sending
 from dev.stand_ins.telegram import build_error
 from tests.notifications.steps import ONE_PER_CHANNEL, list_pushes, send_mention
+from tests.support.job_fixtures import delete_queued_jobs
 
 
 def test_other_channels_deliver_while_smtp_is_down(team, lena, smtp_server, run_deliveries):
@@ -73,7 +73,7 @@ def test_permanently_refused_message_is_not_retried(team, lena, telegram, clock,
 def test_periodic_job_delivers_after_the_queue_is_lost(team, lena, run_deliveries):
     send_mention(team, lena)
 
-    get_redis().delete(build_redis_key("jobs:celery"))
+    delete_queued_jobs()
     run_deliveries()
 
     assert lena.count_deliveries() == ONE_PER_CHANNEL

@@ -8,6 +8,11 @@ def wait_for_job_sender():
     job_sender.submit(lambda: None).result()
 
 
+def delete_queued_jobs():
+    wait_for_job_sender()
+    get_redis().delete(build_redis_key("jobs:celery"))
+
+
 def count_jobs():
     wait_for_job_sender()
     return get_redis().llen(build_redis_key("jobs:celery"))

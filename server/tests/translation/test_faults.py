@@ -1,11 +1,11 @@
 import pytest
 
-from crewline.core.redis import build_redis_key, get_redis
 from crewline.settings import get_settings
 from crewline.translation.work_queue import MAX_ATTEMPT_COUNT
 from dev.loopback import find_free_port, wait_until
 from dev.processes import WORKER_COMMAND, run_process
 from dev.stand_ins.translation import Behavior
+from tests.support.job_fixtures import delete_queued_jobs
 from tests.translation.helpers import (
     LONG_ENGLISH_TEXT,
     LONG_GERMAN_TEXT,
@@ -18,10 +18,6 @@ from tests.translation.helpers import (
 
 REQUEST_FAULTS = ["down", "rate_limited", "server_error", "wrong_item_count"]
 ALL_FAULTS = [*REQUEST_FAULTS, "lost_placeholders"]
-
-
-def delete_queued_jobs():
-    get_redis().delete(build_redis_key("jobs:celery"))
 
 
 @pytest.mark.parametrize("fault", ALL_FAULTS)
