@@ -5,7 +5,6 @@ from http import HTTPStatus
 from typing import Annotated
 from urllib.parse import urlencode
 
-from babel import Locale
 from fastapi import Depends, Header
 from fastapi.responses import HTMLResponse
 from pydantic import ValidationError
@@ -47,10 +46,6 @@ async def read_browser_language(accept_language: Annotated[str, Header()] = "") 
 
 
 BrowserLanguage = Annotated[str, Depends(read_browser_language)]
-
-
-def get_native_language_name(language: str) -> str:
-    return str(Locale(language).get_display_name()).capitalize()
 
 
 def get_field_errors(error: ValidationError) -> dict[str, str]:

@@ -12,7 +12,6 @@ from crewline.accounts.links import UnusableLinkError, find_link, require_usable
 from crewline.accounts.pages import (
     BrowserLanguage,
     get_field_errors,
-    get_native_language_name,
     render_completion_page,
     render_page,
     render_refusal_page,
@@ -24,14 +23,9 @@ from crewline.models.account import User
 from crewline.models.link import Invitation
 from crewline.models.workspace import Workspace
 from crewline.workspaces.acceptance_service import accept_invitation, find_returning_user
+from crewline.workspaces.languages import LANGUAGE_NAMES
 from crewline.workspaces.schemas import AcceptanceForm
 from crewline.workspaces.texts import WORKSPACE_TEXTS
-
-# The languages that the app's own picker offers.
-READING_LANGUAGES = (
-    "en de es uk ar bg cs da el fi fr he hi hu id it ja ko nb nl pl pt ro ru sk sv tr vi zh"
-)
-LANGUAGE_NAMES = {code: get_native_language_name(code) for code in READING_LANGUAGES.split()}
 
 router = APIRouter(include_in_schema=False)
 

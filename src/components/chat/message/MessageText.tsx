@@ -1,14 +1,12 @@
 import { useRecyclingState } from '@shopify/flash-list';
-import { openURL } from 'expo-linking';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { AppText, TextSpan } from '@/components/ui/AppText';
 import { Button } from '@/components/ui/Button';
-import { useToast } from '@/components/ui/ToastProvider';
+import { useOpenLink } from '@/hooks/common/useOpenLink';
 import { useMember } from '@/hooks/members/useMembers';
-import { openDeepLink } from '@/navigation/deepLinks';
 import type { Message } from '@/services/messages.service';
 import { isEmojiOnly, parseMessageText, type TextSegment } from '@/utils/chat/messageText';
 
@@ -41,15 +39,9 @@ function MentionSpan({ userId, isResolved }: { userId: string; isResolved: boole
 export function MessageText({ message, text, onLongPress }: MessageTextProps): ReactNode {
   const { t } = useTranslation('chat');
   const styles = useStyles();
-  const toast = useToast();
+  const openLink = useOpenLink();
   const [isExpanded, setIsExpanded] = useRecyclingState(false, [message.id]);
   const isCollapsed = text.length > MAX_EXPANDED_LENGTH && !isExpanded;
-
-  function openLink(url: string) {
-    if (!openDeepLink(url)) {
-      openURL(url).catch(() => toast.showError(t('message.linkFailed')));
-    }
-  }
 
   function renderSegment(segment: TextSegment, index: number) {
     switch (segment.kind) {

@@ -5,7 +5,7 @@ import { View } from 'react-native';
 import { TranslationToggle } from '@/components/translation/TranslationToggle';
 import { AppText, TextSpan } from '@/components/ui/AppText';
 import { Button } from '@/components/ui/Button';
-import { useOpenLink } from '@/hooks/wiki/useOpenLink';
+import { useOpenLink } from '@/hooks/common/useOpenLink';
 import type { Task } from '@/services/tasks.service';
 import { parseMessageText, type TextSegment } from '@/utils/chat/messageText';
 

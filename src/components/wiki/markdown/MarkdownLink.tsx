@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 
 import { TextSpan } from '@/components/ui/AppText';
-import { useOpenLink } from '@/hooks/wiki/useOpenLink';
+import { useOpenLink } from '@/hooks/common/useOpenLink';
 import { getNodeText } from '@/utils/wiki/markdownNodes';
 import { getLinkedTaskId, isOpenableUrl } from '@/utils/wiki/wikiUrls';
 

@@ -7,9 +7,9 @@ import { isAppUrl } from '@/utils/wiki/wikiUrls';
 
 /** Opens a `crewline://` URL in the app, and any other URL through the system. */
 export function useOpenLink(): (url: string) => void {
-  const { t } = useTranslation('wiki');
+  const { t } = useTranslation('common');
   const toast = useToast();
-  const showOpenError = () => toast.showError(t('page.linkFailed'));
+  const showOpenError = () => toast.showError(t('linkFailed'));
 
   return (url) => {
     if (!isAppUrl(url)) {
